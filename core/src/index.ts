@@ -1,0 +1,7 @@
+export * from './attendance/index.ts';
+export * from './auth/contract.ts';
+export * from './contract/index.ts';
+export * from './directory/contract.ts';
+export * from './home/contract.ts';
+export * from './refusal.ts';
+export * from './search-text.ts';
