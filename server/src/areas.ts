@@ -1,0 +1,30 @@
+import type { Area } from '@sitehand/core';
+import { attendanceRoutes } from './attendance/routes.ts';
+import { authRoutes } from './auth/routes.ts';
+import { removeExpiredSessions } from './auth/sessions.ts';
+import { directoryRoutes } from './directory/routes.ts';
+import { healthRoutes } from './health/routes.ts';
+import { homeRoutes } from './home/routes.ts';
+import type { Routes } from './http/handler.ts';
+import type { Job } from './jobs.ts';
+import type { Parts } from './parts.ts';
+
+const hourMs = 60 * 60 * 1000;
+
+/** The one place where areas meet: what one must do inside another's transaction is handed in here. */
+export function assembleRoutes(parts: Parts): Routes<Area> {
+  return {
+    ...attendanceRoutes(parts),
+    ...authRoutes(parts),
+    ...directoryRoutes(parts),
+    ...healthRoutes(parts),
+    ...homeRoutes(parts),
+  };
+}
+
+export function assembleJobs(parts: Parts): Job[] {
+  return [
+    { name: 'abandoned uploads', everyMs: hourMs, run: () => parts.files.removeAbandoned() },
+    { name: 'expired sign-ins', everyMs: hourMs, run: () => removeExpiredSessions(parts) },
+  ];
+}

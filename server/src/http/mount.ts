@@ -1,0 +1,59 @@
+import { rm } from 'node:fs/promises';
+import { contract, hasBody, mayCall, type Area, type Route, type RouteName } from '@sitehand/core';
+import type { Express, Request, Response } from 'express';
+import { prepareSignInCheck, type Actor } from '../auth/actor.ts';
+import type { Parts } from '../parts.ts';
+import { HttpError } from './errors.ts';
+import type { Created, Routes, StoredFile } from './handler.ts';
+import { checkedInput, readJson } from './input.ts';
+import { receiveUpload } from './uploads.ts';
+
+type AnyHandler = (call: object) => Promise<unknown>;
+
+/** Serves the contract. Each call is admitted first, so that a stranger's body is never read. */
+export function mountRoutes(app: Express, parts: Parts, routes: Routes<Area>): void {
+  const signedInActor = prepareSignInCheck(parts);
+
+  async function admit({ access }: Route, req: Request): Promise<Actor | undefined> {
+    if (access === 'anyone') return undefined;
+    const actor = await signedInActor(req.headers.authorization);
+    if (mayCall(access, actor.roles)) return actor;
+    throw new HttpError(403, 'wrong_role', 'Your role does not allow this');
+  }
+
+  async function handle(
+    route: Route,
+    handler: AnyHandler,
+    req: Request,
+    res: Response,
+  ): Promise<unknown> {
+    const actor = await admit(route, req);
+    const upload = route.upload && (await receiveUpload(parts.files, route.upload, req, res));
+    try {
+      if (!upload && hasBody(route)) await readJson(req, res);
+      return await handler({ input: checkedInput(route, req), actor, upload, req, res });
+    } finally {
+      if (upload) await rm(upload.path, { force: true });
+    }
+  }
+
+  function answer(route: Route, result: unknown, res: Response): void {
+    if (route.answer === 'file') {
+      const { name, contentType } = result as StoredFile;
+      res.type(contentType).sendFile(name, { root: parts.files.folder, cacheControl: false });
+    } else if (route.answer === 'created') {
+      const { record, isNew } = result as Created<unknown>;
+      res.status(isNew ? 201 : 200).json(record);
+    } else {
+      res.status(route.answer === 'accepted' ? 202 : 200).json(result);
+    }
+  }
+
+  for (const [name, route] of Object.entries<Route>(contract)) {
+    const handler = routes[name as RouteName] as AnyHandler;
+    const method = route.method.toLowerCase() as Lowercase<Route['method']>;
+    app[method](route.path, async (req, res) => {
+      answer(route, await handle(route, handler, req, res), res);
+    });
+  }
+}

@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { assembleJobs, assembleRoutes } from './areas.ts';
+import { createApp, type TrustProxy } from './http/app.ts';
+import { schedule } from './jobs.ts';
+import type { Parts } from './parts.ts';
+
+export interface ServerAddress {
+  host: string;
+  port: number;
+  trustProxy?: TrustProxy;
+}
+
+export interface RunningServer {
+  port: number;
+  /** Takes no new calls, and resolves once those under way are answered. */
+  stop: () => Promise<void>;
+}
+
+const stopGraceMs = 10_000;
+
+export async function createServer(
+  parts: Parts,
+  { host, port, trustProxy = 0 }: ServerAddress,
+): Promise<RunningServer> {
+  const http = createHttpServer(createApp(parts, assembleRoutes(parts), trustProxy));
+  // Longer than a proxy keeps an idle connection, so that it never reuses one that we just closed.
+  http.keepAliveTimeout = 75_000;
+  await once(http.listen({ host, port, backlog: 4096 }), 'listening');
+  const jobStoppers = assembleJobs(parts).map((job) => schedule(parts, job));
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    async stop() {
+      const sweep = setInterval(() => http.closeIdleConnections(), 100);
+      const deadline = setTimeout(() => http.closeAllConnections(), stopGraceMs);
+      await Promise.all([once(http.close(), 'close'), ...jobStoppers.map((stop) => stop())]);
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    },
+  };
+}
