@@ -1,0 +1,33 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import attendance from './en/attendance.json';
+import auth from './en/auth.json';
+import common from './en/common.json';
+import home from './en/home.json';
+import kit from './en/kit.json';
+
+const en = {
+  attendance,
+  auth,
+  common,
+  home,
+  kit,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native draws text as text, so there is no markup to escape.
+  interpolation: { escapeValue: false },
+});
+
+export { i18next };

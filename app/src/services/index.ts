@@ -1,0 +1,27 @@
+import { createContext, useContext, type ComponentType } from 'react';
+import type { ApiClient } from './api';
+import type { BuildInfo, DeviceService } from './device';
+import type { NetworkService } from './network';
+import type { PositionService } from './position';
+import type { SiteMapProps } from './site-map';
+import type { KeyValueStorage, TokenVault } from './storage';
+
+/** All that the app needs from outside itself. An entry point hands it to <App>. */
+export interface Services {
+  api: ApiClient;
+  build: BuildInfo;
+  device: DeviceService;
+  network: NetworkService;
+  position: PositionService;
+  SiteMap: ComponentType<SiteMapProps>;
+  storage: KeyValueStorage;
+  vault: TokenVault;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs <App> above it');
+  return services;
+}
