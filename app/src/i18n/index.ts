@@ -5,6 +5,7 @@ import auth from './en/auth.json';
 import common from './en/common.json';
 import home from './en/home.json';
 import kit from './en/kit.json';
+import map from './en/map.json';
 
 const en = {
   attendance,
@@ -12,6 +13,7 @@ const en = {
   common,
   home,
   kit,
+  map,
 };
 
 declare module 'i18next' {
