@@ -10,7 +10,7 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 import { fromView, pointsPerMetre, type Camera } from '../../src/components/map/camera';
-import { DrawnMarks } from '../../src/components/map/DrawnMarks';
+import { DrawnMap } from '../../src/components/map/DrawnMap';
 import { MapFrame, type Scene } from '../../src/components/map/MapFrame';
 import { Markers, type PinProps } from '../../src/components/map/Markers';
 import type { Disc } from '../../src/components/map/marks';
@@ -19,6 +19,8 @@ import type { XY } from '../../src/components/map/projection';
 import { tileSet } from '../../src/components/map/tile-set';
 import type { SiteMapProps } from '../../src/services/site-map';
 import { useScheme } from '../../src/themes';
+
+const tileFolder = `${MainBundlePath}/tiles`;
 
 function coordinateAt(camera: Camera, at: XY): LatLng {
   const { lat, lng } = fromView(camera, at);
@@ -67,7 +69,7 @@ function AppleMap(scene: Scene): ReactElement {
       userInterfaceStyle={scheme}
     >
       <LocalTile
-        pathTemplate={`${MainBundlePath}/tiles/${scheme}/{z}/{x}/{y}.png`}
+        pathTemplate={`${tileFolder}/${scheme}/{z}/{x}/{y}.png`}
         tileSize={tileSet.pixels}
       />
       <Area camera={camera} disc={fence} paint={paints.fence} />
@@ -86,10 +88,17 @@ function AppleMap(scene: Scene): ReactElement {
   );
 }
 
+/** LocalTile leaves a hole for a missing tile and stretches none, so we draw those views. */
 export function SiteMap(props: SiteMapProps): ReactElement {
   return (
     <MapFrame {...props}>
-      {(scene) => (scene.ground.whole ? <AppleMap {...scene} /> : <DrawnMarks {...scene} />)}
+      {(scene) =>
+        scene.ground.whole && !scene.ground.stretched ? (
+          <AppleMap {...scene} />
+        ) : (
+          <DrawnMap {...scene} tileRoot={`file://${tileFolder}`} />
+        )
+      }
     </MapFrame>
   );
 }

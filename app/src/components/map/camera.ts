@@ -15,8 +15,8 @@ export interface Camera extends Size {
   scale: number;
 }
 
-/** Any closer and a 3x screen would want deeper tiles than are bundled. */
-const closestScale = (tileSet.pixels * 2 ** tileSet.maxZoom) / 3;
+/** Any closer and the deepest tiles would blur. */
+const closestScale = (tileSet.pixels * 2 ** tileSet.maxZoom) / 1.5;
 const margin = { side: 44, labelled: 28, bare: 12 };
 const leastRoom = 40;
 

@@ -5,13 +5,16 @@ export interface Ground {
   tiles: { path: string; frame: Record<'left' | 'top' | 'width' | 'height', number> }[];
   /** Whether tiles reach every edge of the view. */
   whole: boolean;
+  /** Whether the view is so close that the deepest tiles are stretched. */
+  stretched: boolean;
 }
 
 /** The bundled tiles in view, from the first zoom that has a pixel for each of the screen's. */
 export function layGround(camera: Camera, index: TileIndex, pixelRatio: number): Ground {
   const { centre, scale, width, height } = camera;
-  const z = Math.min(Math.ceil(Math.log2((scale * pixelRatio) / tileSet.pixels)), tileSet.maxZoom);
-  if (z < tileSet.minZoom) return { tiles: [], whole: false };
+  const wanted = Math.ceil(Math.log2((scale * pixelRatio) / tileSet.pixels));
+  const z = Math.min(wanted, tileSet.maxZoom);
+  if (z < tileSet.minZoom) return { tiles: [], whole: false, stretched: false };
 
   const count = 2 ** z;
   const side = scale / count;
@@ -21,7 +24,7 @@ export function layGround(camera: Camera, index: TileIndex, pixelRatio: number):
   const edge = (line: number, start: number): number =>
     Math.round((line * side - start) * pixelRatio) / pixelRatio;
 
-  const ground: Ground = { tiles: [], whole: true };
+  const ground: Ground = { tiles: [], whole: true, stretched: z < wanted };
   for (let y = Math.floor(north / side); y * side < north + height; y++) {
     for (let x = Math.floor(west / side); x * side < west + width; x++) {
       const tile = { z, x: (x + count) % count, y };

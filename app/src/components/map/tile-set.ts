@@ -1,5 +1,5 @@
 /** What `npm run tiles` writes and the map reads. Tiles are numbered in the XYZ scheme. */
-export const tileSet = { pixels: 512, minZoom: 12, maxZoom: 18 } as const;
+export const tileSet = { pixels: 512, minZoom: 13, maxZoom: 17 } as const;
 
 export interface Tile {
   z: number;

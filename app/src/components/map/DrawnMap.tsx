@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { useScheme } from '../../themes';
 import type { Scene } from './MapFrame';
 import { Markers, type PinProps } from './Markers';
 import { gapDashes, usePaints } from './paints';
@@ -15,14 +16,24 @@ function ViewPin({ camera: { width }, at, children }: PinProps): ReactElement {
   );
 }
 
-/** Everything above the ground, drawn with no map library. */
-export function DrawnMarks(scene: Scene): ReactElement {
-  const { camera, marks } = scene;
+/** Draws a scene with no map library. */
+export function DrawnMap({ tileRoot, ...scene }: Scene & { tileRoot: string }): ReactElement {
+  const { camera, ground, marks } = scene;
   const { fence, phone, gap } = marks;
+  const scheme = useScheme();
   const paints = usePaints(scene);
 
   return (
     <>
+      {ground.tiles.map(({ path, frame }) => (
+        <Image
+          key={path}
+          source={{ uri: `${tileRoot}/${scheme}/${path}` }}
+          resizeMode="stretch"
+          fadeDuration={0}
+          style={[styles.tile, frame]}
+        />
+      ))}
       <Svg width={camera.width} height={camera.height} style={StyleSheet.absoluteFill}>
         <Circle cx={fence.x} cy={fence.y} r={fence.radius} {...paints.fence} />
         {phone && <Circle cx={phone.x} cy={phone.y} r={phone.radius} {...paints.halo} />}
@@ -44,5 +55,6 @@ export function DrawnMarks(scene: Scene): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tile: { position: 'absolute' },
   pin: { position: 'absolute', height: pinHeight, alignItems: 'center', justifyContent: 'center' },
 });
