@@ -8,7 +8,6 @@ import { planTiles, toRows } from './plan.ts';
 import { toShapes } from './shapes.ts';
 
 interface Drawn {
-  tiles: number;
   bytes: number;
   credit: string;
 }
@@ -30,10 +29,15 @@ async function replaceFolder(folder: string, files: Map<string, Buffer>): Promis
 }
 
 /** Fills `folder` with the tiles of a GeoJSON file, in both themes, and their index. */
-export async function drawTiles(file: string, folder: string): Promise<Drawn> {
+export async function drawTiles(
+  file: string,
+  folder: string,
+  onStart?: (tiles: number) => void,
+): Promise<Drawn> {
   const { features, credit } = await readSites(file);
   const tiles = planTiles(toShapes(features));
   const index: TileIndex = { credit, rows: toRows(tiles) };
+  onStart?.(tiles.length);
 
   const files = new Map<string, Buffer>([['index.json', Buffer.from(JSON.stringify(index))]]);
   for (const tile of tiles) {
@@ -46,5 +50,5 @@ export async function drawTiles(file: string, folder: string): Promise<Drawn> {
   await replaceFolder(folder, files);
 
   const bytes = [...files.values()].reduce((sum, { length }) => sum + length, 0);
-  return { tiles: tiles.length, bytes, credit };
+  return { bytes, credit };
 }

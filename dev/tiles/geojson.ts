@@ -12,7 +12,11 @@ const degrees = (most: number): z.ZodNumber =>
   z.number(inDegrees).min(-most, inDegrees).max(most, inDegrees);
 const position = z.tuple([degrees(180), degrees(90)], z.unknown(), inDegrees);
 const line = z.array(position);
-const polygon = z.array(line);
+const ring = line.refine(
+  (points) => String(points[0]) === String(points.at(-1)),
+  'A ring must end where it starts',
+);
+const polygon = z.array(ring);
 
 const simpleGeometry = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: position }),

@@ -8,12 +8,13 @@ const [file, ...others] = process.argv.slice(2);
 try {
   if (!file || others.length > 0) throw new SitesError('Usage: npm run tiles -- sites.geojson');
 
-  const { tiles, bytes, credit } = await drawTiles(
+  const { bytes, credit } = await drawTiles(
     // npm runs a script in the project's root, wherever the command was typed.
     resolve(process.env.INIT_CWD ?? '', file),
     resolve(import.meta.dirname, '../..', folder),
+    (tiles) => console.log(`Drawing ${tiles} tiles in each theme…`),
   );
-  console.log(`Drew ${tiles} tiles in each theme into ${folder} (${(bytes / 1e6).toFixed(1)} MB).`);
+  console.log(`Wrote ${(bytes / 1e6).toFixed(1)} MB to ${folder}.`);
   if (credit) console.log(`The map will show the credit "${credit}".`);
 } catch (error) {
   if (!(error instanceof SitesError)) throw error;

@@ -10,7 +10,7 @@ export interface Shape {
   layer: Style['layer'];
   /** An area's outline and holes, or a single line or point. */
   paths: XY[][];
-  width: number;
+  size: number;
   box: Box;
   spanM: number;
 }
@@ -59,10 +59,10 @@ function shapesOf({ geometry, properties }: Feature): Shape[] {
 
     const paths = lines.map((line) => line.map(([lng, lat]) => toWorld({ lat, lng })));
     const metres = worldMetres(start[1]);
-    const width = style.widthM / metres;
-    const box = boxAround(paths.flat(), width / 2);
+    const size = style.sizeM / metres;
+    const box = boxAround(paths.flat(), size / 2);
     const spanM = Math.max(box.right - box.left, box.bottom - box.top) * metres;
-    return { kind, layer: style.layer, paths, width, box, spanM };
+    return { kind, layer: style.layer, paths, size, box, spanM };
   });
 }
 

@@ -5,8 +5,8 @@ export type Tags = Record<string, unknown>;
 
 export interface Style {
   layer: keyof GroundPalette;
-  /** The width of a line or dot. On an area it is an outline that rounds the corners. */
-  widthM: number;
+  /** The width of a line or dot, or the radius of an area's corners. */
+  sizeM: number;
 }
 
 /** Bottom to top. */
@@ -25,14 +25,14 @@ export const layers: Style['layer'][] = [
 const any = /^(?!no$)/;
 
 /** OpenStreetMap's tags. The first rule that fits wins; a feature that fits none is not drawn. */
-const rules: Record<Kind, [tag: string, value: RegExp, Style['layer'], widthM: number][]> = {
+const rules: Record<Kind, [tag: string, value: RegExp, Style['layer'], sizeM: number][]> = {
   area: [
-    ['building', any, 'building', 3],
+    ['building', any, 'building', 4],
     ['natural', /^(water|bay)$/, 'water', 0],
     ['waterway', /^(riverbank|dock)$/, 'water', 0],
     ['landuse', /^(reservoir|basin)$/, 'water', 0],
     ['leisure', /^swimming_pool$/, 'water', 0],
-    ['leisure', /^(park|garden|pitch|playground|golf_course|nature_reserve)$/, 'park', 6],
+    ['leisure', /^(park|garden|pitch|playground|golf_course|nature_reserve)$/, 'park', 9],
     ['landuse', /^(grass|forest|meadow|orchard|farmland|allotments|cemetery)$/, 'park', 0],
     ['landuse', /^(village_green|recreation_ground)$/, 'park', 0],
     ['natural', /^(wood|scrub|grassland|heath|wetland)$/, 'park', 0],
@@ -65,7 +65,7 @@ export function styleOf(kind: Kind, tags: Tags): Style | null {
   const rule = rules[kind].find(([tag, value]) => has(tags, tag, value));
   if (!rule || has(tags, 'tunnel', any)) return null;
 
-  const [, , layer, widthM] = rule;
+  const [, , layer, sizeM] = rule;
   const standsOut = layer === 'building' && has(tags, 'amenity', any);
-  return { layer: standsOut ? 'siteBuilding' : layer, widthM };
+  return { layer: standsOut ? 'siteBuilding' : layer, sizeM };
 }

@@ -6,7 +6,7 @@ const dark = {
   tree: '#1F3A25',
   water: '#12293D',
   road: '#2C3137',
-  rail: '#3B434B',
+  rail: '#343A41',
   building: '#1E2226',
   siteBuilding: '#3B434B',
 };
@@ -21,7 +21,7 @@ const light: GroundPalette = {
   tree: '#B3DAAE',
   water: '#BBDAF3',
   road: '#FFFFFF',
-  rail: '#BFC6C9',
+  rail: '#D0D5D4',
   building: '#E0E3DE',
   siteBuilding: '#BFC6C9',
 };

@@ -17,29 +17,37 @@ export interface Camera extends Size {
 
 /** Any closer and the deepest tiles would blur. */
 const closestScale = (tileSet.pixels * 2 ** tileSet.maxZoom) / 1.5;
-const margin = { side: 44, labelled: 28, bare: 12 };
-const leastRoom = 40;
+const sideMargin = 44;
+const leastRoom = 60;
+
+/** In points: the margin above and below, and how far the site's own marks reach from it. */
+export const framing = { labelled: { margin: 28, reach: 36 }, bare: { margin: 12, reach: 22 } };
 
 /** Frames the subject in the part of the view that nothing covers. */
 export function fitCamera(
   { site, position, focus, labelled, covered }: SiteMapProps,
   { width, height }: Size,
 ): Camera {
+  const { margin, reach } = framing[labelled ? 'labelled' : 'bare'];
   const origin = toWorld(site);
   const radius = site.radiusM / worldMetres(site.lat);
   const still = { x: 0, y: 0 };
   const phone = position ? worldStep(origin, toWorld(position)) : still;
-
   const held = focus === 'both' ? phone : still;
-  const [left, right] = [Math.min(-radius, held.x), Math.max(radius, held.x)];
-  const [top, bottom] = [Math.min(-radius, held.y), Math.max(radius, held.y)];
 
-  const clearHeight = height - covered.top - covered.bottom;
-  const roomAcross = Math.max(width - 2 * margin.side, leastRoom);
-  const roomDown = Math.max(clearHeight - 2 * margin[labelled ? 'labelled' : 'bare'], leastRoom);
-  const scale = Math.min(roomAcross / (right - left), roomDown / (bottom - top), closestScale);
+  function scaleToFit(step: number, points: number): number {
+    const [gap, room] = [Math.abs(step), Math.max(points, leastRoom)];
+    return Math.min(room / (radius + Math.max(radius, gap)), (room - reach) / gap);
+  }
+  const scale = Math.min(
+    scaleToFit(held.x, width - 2 * sideMargin),
+    scaleToFit(held.y, height - covered.top - covered.bottom - 2 * margin),
+    closestScale,
+  );
 
-  const subject = focus === 'position' ? phone : { x: (left + right) / 2, y: (top + bottom) / 2 };
+  const extent = Math.max(radius, reach / scale);
+  const middle = (step: number): number => (Math.min(-extent, step) + Math.max(extent, step)) / 2;
+  const subject = focus === 'position' ? phone : { x: middle(held.x), y: middle(held.y) };
   const lift = (covered.top - covered.bottom) / 2 / scale;
   const centre = { x: origin.x + subject.x, y: origin.y + subject.y - lift };
   return { width, height, scale, centre };

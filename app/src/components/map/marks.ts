@@ -1,6 +1,6 @@
 import { metresBetween, shownMetres } from '@sitehand/core';
 import type { SiteMapProps } from '../../services/site-map';
-import { pointsPerMetre, toView, type Camera } from './camera';
+import { framing, pointsPerMetre, toView, type Camera } from './camera';
 import type { XY } from './projection';
 
 export interface Disc extends XY {
@@ -19,10 +19,8 @@ export interface Marks {
 
 type Box = Record<'left' | 'right' | 'top' | 'bottom', number>;
 
-/** Seen from far away, the fence still rings the site's marker. */
-const leastFenceRadius = 22;
-/** How far the middle of a label keeps from the middle of a marker. */
-const clearance = { aboveSite: 36, abovePhone: 24, besidePhone: 44 };
+/** How far the middle of a label keeps from the middle of the phone's dot. */
+const clearance = { above: 24, beside: 44 };
 
 const holds = ({ left, right, top, bottom }: Box, { x, y }: XY): boolean =>
   left <= x && x <= right && top <= y && y <= bottom;
@@ -47,7 +45,7 @@ function placeGap(fence: Disc, phone: XY, metres: number, view: Box, clear: Box)
   });
   const length = Math.hypot(phone.x - fence.x, phone.y - fence.y);
   const beyondFence = (Math.max(enters, fence.radius / length) + leaves) / 2;
-  const shortOfPhone = leaves - clearance.besidePhone / length;
+  const shortOfPhone = leaves - clearance.beside / length;
   const label = along(Math.max(Math.min(beyondFence, shortOfPhone), (enters + leaves) / 2));
 
   // Cut to the view: a line to another continent would be millions of dots.
@@ -57,8 +55,8 @@ function placeGap(fence: Disc, phone: XY, metres: number, view: Box, clear: Box)
 
 /** On top of the fence, unless the phone or the line to it is up there. */
 function placeSiteLabel(fence: Disc, phone: XY | null): XY {
-  const reach = Math.max(fence.radius, clearance.aboveSite);
-  const topIsTaken = phone !== null && phone.y < fence.y - reach + clearance.abovePhone;
+  const reach = Math.max(fence.radius, framing.labelled.reach);
+  const topIsTaken = phone !== null && phone.y < fence.y - reach + clearance.above;
   return { x: fence.x, y: fence.y + (topIsTaken ? reach : -reach) };
 }
 
@@ -78,9 +76,9 @@ export function placeMarks(
     const side = metres > radiusM ? 'outside' : 'inside';
     marks.phone = { ...at, side, radius: position.accuracyM * pointsPerMetre(camera, position) };
 
-    // The widened ring stops halfway, so that it never takes in a phone that is outside.
+    // From far away the fence is widened to ring the marker, but never to take in the phone.
     const halfway = Math.hypot(at.x - fence.x, at.y - fence.y) / 2;
-    fence.radius = Math.max(fence.radius, Math.min(leastFenceRadius, halfway));
+    fence.radius = Math.max(fence.radius, Math.min(framing.bare.reach, halfway));
     if (labelled && side === 'outside') {
       marks.gap = placeGap(fence, at, shownMetres(metres, radiusM), view, clear);
     }

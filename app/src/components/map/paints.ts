@@ -23,7 +23,7 @@ export function usePaints({ camera, marks }: Scene): Record<'fence' | 'halo' | '
 
   return {
     fence: { fill: faded(colors.accent, 0.14), stroke: colors.good, strokeWidth: 2 },
-    halo: { fill: faded(halo, floods ? 0.08 : 0.24), stroke: faded(halo, 0.7), strokeWidth: 1 },
+    halo: { fill: faded(halo, floods ? 0.05 : 0.24), stroke: faded(halo, 0.7), strokeWidth: 1 },
     gap: { fill: 'none', stroke: colors.bad, strokeWidth: 2.5 },
   };
 }
