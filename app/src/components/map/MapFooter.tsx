@@ -24,14 +24,14 @@ export function MapFooter({ camera, bottom, scaled, credit }: Props): ReactEleme
   return (
     <View style={[styles.footer, { bottom }]}>
       {scaled && (
-        <View>
+        <>
+          <View style={[styles.bar, { width }]} />
           <Text allowFontScaling={false} style={styles.text}>
             {metres < 1000
               ? t('metres', { metres })
               : t('kilometres', { kilometres: metres / 1000 })}
           </Text>
-          <View style={[styles.bar, { width }]} />
-        </View>
+        </>
       )}
       <Text allowFontScaling={false} style={[styles.text, styles.credit]}>
         {credit}
@@ -45,16 +45,16 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    paddingBottom: space.xs,
+    paddingBottom: 2,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: space.md,
+    gap: space.xs,
   },
   text: { fontFamily: fonts.medium, fontSize: 10, lineHeight: 14, color: colors.soft },
   credit: { flex: 1, textAlign: 'right' },
   bar: {
-    height: 5,
-    marginBottom: space.xs,
+    height: 6,
+    marginBottom: 3,
     borderWidth: 1.5,
     borderTopWidth: 0,
     borderColor: colors.soft,

@@ -22,6 +22,9 @@ interface Pinning {
 
 const kilometresFromM = 10_000;
 
+/** Large text would bury the map, and the checks below it say the same at any size. */
+const pillText = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
+
 function Pill({ Pin, camera, at, children }: Pinning & PinProps): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
@@ -55,15 +58,17 @@ export function Markers({ marks, ...pinning }: Pinning & { marks: Marks }): Reac
       </Pin>
       {siteLabel && (
         <Pill {...pinning} at={siteLabel}>
-          <Text numberOfLines={1} style={[styles.text, styles.name]}>
+          <Text {...pillText} style={[styles.text, styles.name]}>
             {siteLabel.name}
           </Text>
-          <Text style={styles.text}>{t('radius', { metres: siteLabel.radiusM })}</Text>
+          <Text {...pillText} style={[styles.text, styles.figure]}>
+            {t('radius', { metres: siteLabel.radiusM })}
+          </Text>
         </Pill>
       )}
       {gap && (
         <Pill {...pinning} at={gap.label}>
-          <Text style={[styles.text, { color: colors.bad }]}>
+          <Text {...pillText} style={[styles.text, { color: colors.bad }]}>
             {gap.metres < kilometresFromM
               ? t('metres', { metres: gap.metres })
               : t('kilometres', { kilometres: Math.round(gap.metres / 1000) })}
@@ -111,4 +116,5 @@ const useStyles = themedStyles((colors) => ({
   },
   text: { ...typeScale.caption, fontFamily: fonts.medium, color: colors.ink },
   name: { flexShrink: 1 },
+  figure: { flexShrink: 0 },
 }));
