@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+
+/** Has a screen reader say the text when it appears or changes. */
+export function useAnnounce(text: string | undefined): void {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
+
+/** Whether text is so large that rows of tiles and grids must give way to fewer columns. */
+export function useLargeText(): boolean {
+  return useWindowDimensions().fontScale >= 1.3;
+}

@@ -1,0 +1,122 @@
+import { NavigationContext } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { Input, Output, Paged, RouteName } from '@sitehand/core';
+import { useCallback, useContext, useEffect, useMemo } from 'react';
+import { reads } from '../redux/reads';
+import { readForgotten, readSaved } from '../redux/saved';
+import { useServices } from '../services';
+import type { ApiFailure } from '../services/api';
+import { isOutOfReach } from '../utils/failures';
+import { useStoreDispatch, useStoreValue } from './useStore';
+
+export interface Read<Data> {
+  /** The newest answer, or else the copy saved on the phone. */
+  data: Data | undefined;
+  /** Why the newest try failed. There may be older data beside it. */
+  error: ApiFailure | undefined;
+  fetching: boolean;
+  savedAt: number | undefined;
+  reload: () => Promise<void>;
+}
+
+interface ReadOptions {
+  /** False for an answer that is not worth keeping on the phone, such as a search's. */
+  save?: boolean;
+}
+
+interface Query<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => PromiseLike<unknown>;
+}
+
+const freshForMs = 10_000;
+
+function useSavedQuery<Data>(key: string, query: Query<Data>, save: boolean): Read<Data> {
+  const { api } = useServices();
+  const dispatch = useStoreDispatch();
+  const navigation = useContext(NavigationContext);
+  const copy = useStoreValue((state) => state.saved[key]);
+  const { currentData: data, fulfilledTimeStamp: readAt = 0, refetch, isUninitialized } = query;
+  const error = query.error as ApiFailure | undefined;
+  const outOfReach = !!error && isOutOfReach(error);
+
+  useEffect(() => {
+    const savedAt = api.now() - (Date.now() - readAt);
+    if (outOfReach) dispatch(readForgotten(key));
+    else if (save && data !== undefined) dispatch(readSaved({ key, data, savedAt }));
+  }, [api, data, dispatch, key, outOfReach, readAt, save]);
+
+  const reload = useCallback(async () => {
+    if (!isUninitialized) await refetch();
+  }, [isUninitialized, refetch]);
+
+  // Tabs and the screens under the top one stay mounted, and would otherwise never read again.
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () => void (Date.now() - readAt > freshForMs && reload())),
+    [navigation, readAt, reload],
+  );
+
+  return {
+    data: outOfReach ? undefined : (data ?? (copy?.data as Data | undefined)),
+    error,
+    fetching: query.isFetching,
+    savedAt: copy?.savedAt,
+    reload,
+  };
+}
+
+/** Reads a GET route. A null input reads nothing yet. `show` puts a write's result on screen at once. */
+export function useRead<Name extends RouteName>(
+  name: Name,
+  input: Input<Name> | null,
+  { save = true, pollMs = 0 }: ReadOptions & { pollMs?: number } = {},
+): Read<Output<Name>> & { show: (data: Output<Name>) => void } {
+  const dispatch = useStoreDispatch();
+  const query = reads.useOneQuery(input ? { name, input } : skipToken, { pollingInterval: pollMs });
+  const read = useSavedQuery(
+    `${name} ${JSON.stringify(input)}`,
+    query as Query<Output<Name>>,
+    save,
+  );
+
+  function show(value: Output<Name>): void {
+    if (input) void dispatch(reads.util.upsertQueryData('one', { name, input }, value));
+  }
+  return { ...read, show };
+}
+
+type ListName = {
+  [Name in RouteName]: Output<Name> extends Paged<unknown> ? Name : never;
+}[RouteName];
+
+/** Reads a list route, giving the pages so far as one. With `all` it goes on to the last page. */
+export function usePagedRead<Name extends ListName>(
+  name: Name,
+  input: Input<Name> | null,
+  { save = true, all = false }: ReadOptions & { all?: boolean } = {},
+): Read<Output<Name>> & { loadMore: () => void } {
+  const query = reads.usePagesInfiniteQuery(input ? { name, input } : skipToken);
+  const read = useSavedQuery(`pages of ${name} ${JSON.stringify(input)}`, query, save);
+  const { fetchNextPage } = query;
+  const pages = read.data?.pages;
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
+
+  const loadMore = useCallback(() => {
+    if (canLoadMore) void fetchNextPage();
+  }, [canLoadMore, fetchNextPage]);
+
+  useEffect(() => {
+    if (all && pages) loadMore();
+  }, [all, loadMore, pages]);
+
+  const data = useMemo(
+    () => pages && { ...pages[pages.length - 1], items: pages.flatMap((page) => page.items) },
+    [pages],
+  );
+  return { ...read, data: data as Output<Name> | undefined, loadMore };
+}

@@ -1,0 +1,52 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { areaOf, areas, type Area, type Paged, type RouteName } from '@sitehand/core';
+import type { ApiFailure } from '../services/api';
+import { callApi } from './call-api';
+import type { Dispatch } from './store';
+
+export interface ReadArgs {
+  name: RouteName;
+  input: object;
+}
+
+const everyArea = Object.keys(areas) as Area[];
+
+const baseQuery: BaseQueryFn<ReadArgs, unknown, ApiFailure> = ({ name, input }, { dispatch }) =>
+  (dispatch as Dispatch)(callApi(name, input));
+
+/** Two endpoints serve every GET route of the contract; the hooks add each route's types. */
+export const reads = createApi({
+  reducerPath: 'reads',
+  baseQuery,
+  tagTypes: everyArea,
+  refetchOnMountOrArgChange: true,
+  endpoints: (build) => ({
+    one: build.query<unknown, ReadArgs>({
+      query: (args) => args,
+      providesTags: (_data, _error, { name }) => [areaOf(name)],
+    }),
+    pages: build.infiniteQuery<Paged<unknown>, ReadArgs, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg: { name, input }, pageParam }) => ({
+        name,
+        input: { ...input, cursor: pageParam ?? undefined },
+      }),
+      providesTags: (_data, _error, { name }) => [areaOf(name)],
+    }),
+  }),
+});
+
+/** Reads again whatever is on a screen from these areas. */
+export function refreshAreas(stale: Area[]): UnknownAction {
+  return reads.util.invalidateTags(stale);
+}
+
+export function refreshEverything(): UnknownAction {
+  return refreshAreas(everyArea);
+}
+
+/** A write in one area often shows in another. Only administrators change the directory. */
+export function refreshAfterWrite(): UnknownAction {
+  return refreshAreas(everyArea.filter((area) => area !== 'directory'));
+}
