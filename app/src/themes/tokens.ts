@@ -21,4 +21,13 @@ export type TypeVariant = keyof typeof typeScale;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { cell: 8, field: 12, card: 16, sheet: 28, pill: 999 } as const;
-export const size = { control: 52, target: 44, chip: 36, tag: 24, icon: 20, barIcon: 22 } as const;
+export const size = {
+  control: 52,
+  target: 44,
+  chip: 36,
+  tag: 24,
+  icon: 20,
+  barIcon: 22,
+  tabBar: 50,
+  dialRise: 32,
+} as const;

@@ -1,0 +1,100 @@
+import { foldForSearch } from '@sitehand/core';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import type { Read } from '../../hooks';
+import { Divider } from '../basics/Card';
+import { IconDisc } from '../basics/Icon';
+import { ListRow } from '../basics/ListRow';
+import { Typography } from '../basics/Typography';
+import type { Choice } from '../controls/Chips';
+import { SearchField } from '../controls/SearchField';
+import { Loaded } from '../feedback/Loaded';
+import { Sheet, type OpenProps } from './Sheet';
+
+export interface PickerProps<Value> {
+  choices: readonly (Choice<Value> & { detail?: string; leading?: ReactNode })[];
+  value?: Value;
+  onChange: (value: Value) => void;
+  /** Where the choices come from, for their loading and error states. */
+  read?: Read<unknown>;
+}
+
+const searchFromCount = 9;
+
+/** A list to pick one from, with search once it is long. For a Sheet marked `list`. */
+export function PickerList<Value extends string>({
+  choices,
+  value,
+  onChange,
+  read,
+}: PickerProps<Value>): ReactElement {
+  const { t } = useTranslation('kit');
+  const [query, setQuery] = useState('');
+  const sought = foldForSearch(query);
+  const found = sought
+    ? choices.filter(({ label }) => foldForSearch(label).includes(sought))
+    : choices;
+  const none = (
+    <Typography color="soft" align="center">
+      {t(sought ? 'noMatch' : 'nothingToPick')}
+    </Typography>
+  );
+
+  return (
+    <>
+      {choices.length >= searchFromCount && (
+        <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
+      )}
+      <FlatList
+        data={found}
+        keyExtractor={(choice) => choice.value}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          read ? (
+            <Loaded read={read} skeleton={[44, 44, 44]}>
+              {() => none}
+            </Loaded>
+          ) : (
+            none
+          )
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.label}
+            subtitle={item.detail}
+            leading={item.leading}
+            trailing={item.value === value && <IconDisc glyph={Check} tone="accent" size={24} />}
+            chosen={item.value === value}
+            onPress={() => onChange(item.value)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+interface PickerSheetProps<Value> extends PickerProps<Value>, OpenProps {
+  title: string;
+  subtitle?: string;
+  /** Under the list: a refusal, or the button that confirms the choice. */
+  children?: ReactNode;
+}
+
+export function PickerSheet<Value extends string>({
+  choices,
+  value,
+  onChange,
+  read,
+  children,
+  ...sheet
+}: PickerSheetProps<Value>): ReactElement {
+  return (
+    <Sheet {...sheet} list>
+      <PickerList {...{ choices, value, onChange, read }} />
+      {children}
+    </Sheet>
+  );
+}
