@@ -85,7 +85,8 @@ export function useRead<Name extends RouteName>(
   );
 
   function show(value: Output<Name>): void {
-    if (input) void dispatch(reads.util.upsertQueryData('one', { name, input }, value));
+    if (!input) return;
+    dispatch(reads.util.upsertQueryEntries([{ endpointName: 'one', arg: { name, input }, value }]));
   }
   return { ...read, show };
 }

@@ -22,7 +22,7 @@ export const reads = createApi({
   tagTypes: everyArea,
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
-    one: build.query<unknown, ReadArgs>({
+    one: build.query<object, ReadArgs>({
       query: (args) => args,
       providesTags: (_data, _error, { name }) => [areaOf(name)],
     }),

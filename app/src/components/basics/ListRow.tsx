@@ -18,6 +18,7 @@ interface ListRowProps {
   chevron?: boolean;
   /** Set, to true or false, where the row is one of several to choose from. */
   chosen?: boolean;
+  dense?: boolean;
 }
 
 export function ListRow({
@@ -29,7 +30,9 @@ export function ListRow({
   onPress,
   chevron,
   chosen,
+  dense,
 }: ListRowProps): ReactElement {
+  const style = [styles.row, dense && styles.dense];
   const content = (
     <>
       {leading}
@@ -52,12 +55,12 @@ export function ListRow({
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       onPress={onPress}
-      style={styles.row}
+      style={style}
     >
       {content}
     </Tappable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 
@@ -69,4 +72,5 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     paddingVertical: 10,
   },
+  dense: { paddingVertical: 6 },
 });

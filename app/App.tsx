@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { Root } from './src/navigation/Root';
+import { createStore } from './src/redux/store';
+import { ServicesContext, type Services } from './src/services';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [{ store, persistor }] = useState(() => createStore(services));
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <PersistGate persistor={persistor}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <Root />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </PersistGate>
+      </Provider>
+    </ServicesContext>
+  );
+}

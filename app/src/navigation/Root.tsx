@@ -1,0 +1,47 @@
+import { useEffect, type ReactElement } from 'react';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { MeContext, useStoreDispatch, useStoreValue } from '../hooks';
+import { useConnectionWatch } from '../hooks/useConnectionWatch';
+import { restoreSession } from '../redux/sign-in';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { useServices } from '../services';
+import { palettes, SchemeContext } from '../themes';
+import { CrashGuard } from './CrashGuard';
+import { SignedInApp } from './SignedInApp';
+
+export function Root(): ReactElement {
+  const { device } = useServices();
+  const dispatch = useStoreDispatch();
+  const { status, user } = useStoreValue((state) => state.session);
+  const choice = useStoreValue((state) => state.preferences.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = choice === 'system' ? systemScheme : choice;
+  const started = status !== 'starting';
+
+  useConnectionWatch();
+  useEffect(() => {
+    if (started) device.hideSplash();
+    else void dispatch(restoreSession());
+  }, [device, dispatch, started]);
+
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <View style={[styles.shown, { backgroundColor: palettes[scheme].canvas }]}>
+        <CrashGuard>
+          {/* Hidden, not unmounted: after an expired sign-in, each screen and form is as it was. */}
+          {user && (status === 'active' || status === 'expired') && (
+            <View key={user.id} style={status === 'active' ? styles.shown : styles.hidden}>
+              <MeContext value={user}>
+                <SignedInApp />
+              </MeContext>
+            </View>
+          )}
+          {started && status !== 'active' && <SignInScreen />}
+        </CrashGuard>
+      </View>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

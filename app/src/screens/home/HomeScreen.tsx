@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Loaded, MapPage, OfflineBanner } from '../../components';
+import { useRead } from '../../hooks';
+import { Greeting, greetingHeight } from './Greeting';
+import { TodayCard } from './TodayCard';
+import { Tools } from './Tools';
+import { useOneFix } from './useOneFix';
+
+export function HomeScreen(): ReactElement {
+  const read = useRead('getHome', {});
+  const position = useOneFix();
+  return (
+    <MapPage
+      read={read}
+      map={{ position, focus: 'site', labelled: false }}
+      mapHeight={146}
+      headerHeight={greetingHeight}
+      header={<Greeting clockedIn={read.data?.lastRecord?.type === 'in'} />}
+    >
+      <OfflineBanner read={read} />
+      <Loaded read={read} skeleton={[74]}>
+        {(home) => <TodayCard {...home} />}
+      </Loaded>
+      <Tools />
+    </MapPage>
+  );
+}
