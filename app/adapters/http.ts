@@ -7,12 +7,12 @@ const usualTimeoutMs = 15_000;
 // On Android the timeout covers the whole call, and a 50 MB video takes minutes on poor Wi-Fi.
 const uploadTimeoutMs = 10 * 60_000;
 
-function multipart(fields: Record<string, unknown>, file: object): FormData {
-  const form = new FormData();
+function multipart(fields: Record<string, unknown>, file: object): object {
+  const form: { append(name: string, value: unknown): void } = new FormData();
   for (const [name, value] of Object.entries(fields)) {
-    for (const each of [value ?? []].flat()) form.append(name, each as string);
+    for (const each of [value ?? []].flat()) form.append(name, each);
   }
-  form.append('file', file as Blob);
+  form.append('file', file);
   return form;
 }
 

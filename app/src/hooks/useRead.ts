@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Input, Output, Paged, RouteName } from '@sitehand/core';
 import { useCallback, useContext, useEffect, useMemo } from 'react';
-import { reads } from '../redux/reads';
+import { reads, replaceRead } from '../redux/reads';
 import { readForgotten, readSaved } from '../redux/saved';
 import { useServices } from '../services';
 import type { ApiFailure } from '../services/api';
@@ -28,7 +28,6 @@ interface Query<Data> {
   currentData?: Data;
   error?: unknown;
   isFetching: boolean;
-  isUninitialized: boolean;
   fulfilledTimeStamp?: number;
   refetch: () => PromiseLike<unknown>;
 }
@@ -40,7 +39,7 @@ function useSavedQuery<Data>(key: string, query: Query<Data>, save: boolean): Re
   const dispatch = useStoreDispatch();
   const navigation = useContext(NavigationContext);
   const copy = useStoreValue((state) => state.saved[key]);
-  const { currentData: data, fulfilledTimeStamp: readAt = 0, refetch, isUninitialized } = query;
+  const { currentData: data, fulfilledTimeStamp: readAt = 0, refetch } = query;
   const error = query.error as ApiFailure | undefined;
   const outOfReach = !!error && isOutOfReach(error);
 
@@ -51,8 +50,12 @@ function useSavedQuery<Data>(key: string, query: Query<Data>, save: boolean): Re
   }, [api, data, dispatch, key, outOfReach, readAt, save]);
 
   const reload = useCallback(async () => {
-    if (!isUninitialized) await refetch();
-  }, [isUninitialized, refetch]);
+    try {
+      await refetch();
+    } catch {
+      // It throws only when there is nothing to read: no input yet, or the screen has closed.
+    }
+  }, [refetch]);
 
   // Tabs and the screens under the top one stay mounted, and would otherwise never read again.
   useEffect(
@@ -85,8 +88,7 @@ export function useRead<Name extends RouteName>(
   );
 
   function show(value: Output<Name>): void {
-    if (!input) return;
-    dispatch(reads.util.upsertQueryEntries([{ endpointName: 'one', arg: { name, input }, value }]));
+    if (input) dispatch(replaceRead({ name, input }, value));
   }
   return { ...read, show };
 }

@@ -5,7 +5,7 @@ import type { ApiFailure } from '../services/api';
 import { callApi } from './call-api';
 import type { Dispatch } from './store';
 
-export interface ReadArgs {
+interface ReadArgs {
   name: RouteName;
   input: object;
 }
@@ -36,6 +36,10 @@ export const reads = createApi({
     }),
   }),
 });
+
+export function replaceRead(arg: ReadArgs, value: object): UnknownAction {
+  return reads.util.upsertQueryEntries([{ endpointName: 'one', arg, value }]);
+}
 
 /** Reads again whatever is on a screen from these areas. */
 export function refreshAreas(stale: Area[]): UnknownAction {

@@ -16,7 +16,8 @@ import { takeFix } from './take-fix';
 
 export type TapResult =
   | { kind: 'recorded'; record: AttendanceRecord }
-  | { kind: 'refused'; code: string; message: string; byPhone: boolean };
+  /** `watched` if the live checks will show when its cause has gone. */
+  | { kind: 'refused'; code: string; message: string; watched: boolean };
 
 function phoneRefusal(
   code: 'offline' | 'no_access' | 'no_fix' | 'interrupted' | 'not_recorded',
@@ -24,7 +25,7 @@ function phoneRefusal(
   return {
     kind: 'refused',
     code,
-    byPhone: true,
+    watched: code === 'offline' || code === 'no_access',
     message: i18next.t(`refusals.${code}`, { ns: 'attendance' }),
   };
 }
@@ -74,7 +75,7 @@ export const sendTap =
     const [wifi, deviceId] = await Promise.all([network.readWifi(), device.id()]);
     const fix = heldFix();
     const ruling = judgeSurroundings(facility, fix, wifi);
-    if (!ruling.ok) return { ...ruling, kind: 'refused', byPhone: true };
+    if (!ruling.ok) return { ...ruling, kind: 'refused', watched: true };
 
     const id = device.newId();
     const { ssid = null, bssid = null } = wifi.kind === 'wifi' ? wifi : {};
@@ -94,5 +95,5 @@ export const sendTap =
     if (error && mayHaveLanded(error)) return dispatch(settleTap());
     dispatch(tapSettled());
     if (error?.status === 401) return phoneRefusal('interrupted');
-    return error ? { ...error, kind: 'refused', byPhone: false } : { kind: 'recorded', record };
+    return error ? { ...error, kind: 'refused', watched: false } : { kind: 'recorded', record };
   };

@@ -117,12 +117,7 @@ export function verdictText(
     ? ({ ok: false, code: 'offline', message: t('refusals.offline') } as const)
     : fix && wifi && judgeSurroundings(facility, fix, wifi);
   const refusal = result?.kind === 'refused' ? result : undefined;
-  // The phone's own refusal gives way once the live checks show that its cause has gone.
-  const outdated =
-    refusal?.byPhone &&
-    refusal.code !== 'not_recorded' &&
-    live &&
-    (live.ok || live.code !== refusal.code);
+  const outdated = refusal?.watched && live && (live.ok || live.code !== refusal.code);
   if (refusal && !outdated) {
     const text = obstacle(refusal, attendance, facility);
     return { ...text, tone: 'bad', hint: `${t('nothingRecorded')} ${text.hint}` };

@@ -117,7 +117,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         title={t('profile.signOutTitle')}
         message={t('profile.signOutMessage')}
         confirm={{
-          label: t('profile.signOut'),
+          label: t('profile.signOutConfirm'),
           variant: 'ink',
           onPress: () => void dispatch(signOut()),
         }}
