@@ -1,0 +1,43 @@
+import { startSession } from '../../server/src/auth/sessions.ts';
+import { sessions } from '../../server/src/auth/tables.ts';
+import type { Parts } from '../../server/src/parts.ts';
+import { createServer } from '../../server/src/server.ts';
+import { callerFor } from '../caller.ts';
+import { movableClock } from '../movable-clock.ts';
+import { attendanceScenes } from './attendance.ts';
+import { entriesOf, seedDirectory } from './directory.ts';
+import type { Demo, Scene } from './scene.ts';
+
+const areas: ((demo: Demo) => Scene[] | Promise<Scene[]>)[] = [
+  // Each area's history, which is played through the real API.
+  attendanceScenes,
+];
+
+/** Fills an empty, migrated database with a hospital whose history ends now. */
+export async function seedDemo(parts: Parts, password: string): Promise<void> {
+  const { db } = parts;
+  const now = new Date();
+  const clock = movableClock();
+  const ids = await seedDirectory(db, password);
+  const server = await createServer({ ...parts, clock }, { host: '127.0.0.1', port: 0 });
+  try {
+    const demo = { db, ids, as: {} } as Demo;
+    for (const [person, id] of entriesOf(ids.people)) {
+      demo.as[person] = callerFor(
+        `http://127.0.0.1:${server.port}`,
+        await startSession(db, id, now),
+      );
+    }
+    const scenes: Scene[] = [];
+    for (const area of areas) scenes.push(...(await area(demo)));
+
+    for (const { at, play } of scenes.sort((a, b) => a.at.getTime() - b.at.getTime())) {
+      if (at > now) break;
+      clock.set(at);
+      await play();
+    }
+    await db.delete(sessions);
+  } finally {
+    await server.stop();
+  }
+}

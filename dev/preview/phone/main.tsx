@@ -1,0 +1,37 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../../app/App';
+import { demoFacility } from '../../demo/people.ts';
+import { createHandset, type Conditions, type Handset } from '../stand-ins/conditions';
+import { memoryOf } from './memory';
+import { previewServices } from './services';
+import { askInDialog } from './system-dialog';
+
+/** What the panel and the browser tests can do to this phone from outside the app. */
+export interface PhoneControls {
+  handset: Handset;
+  /** Ends the sign-in on the server. The app learns of it from its next call. */
+  expireSignIn: () => Promise<unknown>;
+}
+
+declare global {
+  interface Window {
+    phone?: PhoneControls;
+  }
+}
+
+const memory = memoryOf(new URLSearchParams(location.search).get('name') ?? 'first');
+const remembered = JSON.parse(memory.get('conditions') ?? '{}') as Partial<Conditions>;
+const handset = createHandset({ ...remembered, inForeground: true }, askInDialog);
+handset.watch(() => memory.set('conditions', JSON.stringify(handset.get())));
+
+const services = previewServices(handset, memory);
+window.phone = { handset, expireSignIn: () => services.api.call('signOut', {}) };
+createRoot(document.getElementById('root')!).render(<App services={services} />);
+
+function showTime(): void {
+  const format = { timeStyle: 'short', timeZone: demoFacility.timeZone } as const;
+  const time = new Date(services.api.now()).toLocaleTimeString('en-GB', format);
+  document.querySelector<HTMLElement>('#status-bar span')!.dataset.time = time;
+}
+showTime();
+setInterval(showTime, 1000);

@@ -1,0 +1,16 @@
+import { createApiClient } from '../../../app/adapters/http';
+import { TileMap } from '../../../app/src/components/map/TileMap';
+import type { Services } from '../../../app/src/services';
+import type { Handset } from '../stand-ins/conditions';
+import { standInDevice, type Memory } from '../stand-ins/device';
+import { overRadio } from './radio';
+
+/** Only the device is stood in for: the HTTP client and the server are the real ones. */
+export function previewServices(handset: Handset, memory: Memory): Services {
+  const api = overRadio(createApiClient(`${location.origin}/api`), handset);
+  return {
+    ...standInDevice(handset, memory),
+    api,
+    SiteMap: (map) => <TileMap {...map} tileRoot="/tiles" />,
+  };
+}

@@ -1,0 +1,4 @@
+import { createRoot } from 'react-dom/client';
+import { Stage } from './Stage';
+
+createRoot(document.getElementById('root')!).render(<Stage />);
