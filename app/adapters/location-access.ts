@@ -48,8 +48,8 @@ function androidPermission(): LocationPermission {
       if (access === 'switched_off') {
         return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
       }
-      // Choosing "Ask every time" there lifts a block, and no check would show it.
-      if (refusal === 'blocked') refusal = 'denied';
+      // Choosing "Ask every time" there lifts a refusal, and no check would show it.
+      refusal = 'not_asked';
       return Linking.openSettings();
     },
   };

@@ -99,7 +99,7 @@ describe('on android alone', () => {
     expect(await createLocationAccess().checkAccess()).toBe('not_asked');
 
     await access.openSettings('blocked');
-    expect(await access.checkAccess()).toBe('denied');
+    expect(await access.checkAccess()).toBe('not_asked');
     holds({ [fine]: 'granted' });
     expect(await access.checkAccess()).toBe('granted');
   });
