@@ -5,7 +5,11 @@ const { dependencies } = JSON.parse(readFileSync(new URL('package.json', import.
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    migrate: 'src/migrate.ts',
+    'heic-worker': 'src/media/heic-worker.js',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

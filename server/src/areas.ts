@@ -7,6 +7,8 @@ import { healthRoutes } from './health/routes.ts';
 import { homeRoutes } from './home/routes.ts';
 import type { Routes } from './http/handler.ts';
 import type { Job } from './jobs.ts';
+import { mediaRoutes } from './media/routes.ts';
+import { removeUnattachedMedia } from './media/sweep.ts';
 import type { Parts } from './parts.ts';
 
 const hourMs = 60 * 60 * 1000;
@@ -19,6 +21,7 @@ export function assembleRoutes(parts: Parts): Routes<Area> {
     ...directoryRoutes(parts),
     ...healthRoutes(parts),
     ...homeRoutes(parts),
+    ...mediaRoutes(parts, () => Promise.resolve(false)),
   };
 }
 
@@ -26,5 +29,6 @@ export function assembleJobs(parts: Parts): Job[] {
   return [
     { name: 'abandoned uploads', everyMs: hourMs, run: () => parts.files.removeAbandoned() },
     { name: 'expired sign-ins', everyMs: hourMs, run: () => removeExpiredSessions(parts) },
+    { name: 'unattached media', everyMs: hourMs, run: () => removeUnattachedMedia(parts) },
   ];
 }

@@ -10,6 +10,7 @@ import type { ApiClient } from '../../app/src/services/api';
 import { noAnswer } from '../../app/src/utils/failures';
 import { fakeAttendance } from './attendance';
 import { fakeDirectory } from './directory';
+import { fakeMedia } from './media';
 
 /** Each answers from its area's fixtures, or throws a rule's refusal. */
 export type FakeRoutes = { [Name in RouteName]?: (input: Checked<Name>) => Output<Name> };
@@ -32,7 +33,8 @@ export type FakeApi = ReturnType<typeof createFakeApi>;
 export function createFakeApi() {
   const directory = fakeDirectory();
   const attendance = fakeAttendance(directory);
-  const areas = { directory, attendance };
+  const media = fakeMedia();
+  const areas = { directory, attendance, media };
 
   const routes: FakeRoutes = {
     ...Object.assign({}, ...Object.values(areas).map((area) => area.routes)),

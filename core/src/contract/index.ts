@@ -3,6 +3,7 @@ import { attendanceContract } from '../attendance/contract.ts';
 import { authContract } from '../auth/contract.ts';
 import { directoryContract } from '../directory/contract.ts';
 import { homeContract } from '../home/contract.ts';
+import { mediaContract } from '../media/contract.ts';
 import { healthContract } from './health.ts';
 
 export * from './fields.ts';
@@ -15,6 +16,7 @@ export const areas = {
   directory: directoryContract,
   health: healthContract,
   home: homeContract,
+  media: mediaContract,
 };
 
 export type Area = keyof typeof areas;
