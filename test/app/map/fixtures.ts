@@ -1,5 +1,6 @@
-import { earthRadiusM, type Point } from '@sitehand/core';
+import type { Point } from '@sitehand/core';
 import type { SiteMapProps } from '../../../app/src/services/site-map';
+import { pointFrom } from '../../../dev/geography';
 
 export const site = { name: 'North Works', lat: 41.0431, lng: 29.0055, radiusM: 150 };
 export const size = { width: 390, height: 371 };
@@ -11,11 +12,8 @@ export function mapOf(changes: Partial<SiteMapProps> = {}): SiteMapProps {
 
 /** A fix that many metres from a place, on a compass bearing. */
 export function away(metres: number, bearing = 112, from: Point = site) {
-  const radians = Math.PI / 180;
-  const degrees = metres / earthRadiusM / radians;
-  const lat = from.lat + degrees * Math.cos(bearing * radians);
-  const east = (degrees * Math.sin(bearing * radians)) / Math.cos(((from.lat + lat) / 2) * radians);
-  return { lat, lng: ((from.lng + east + 540) % 360) - 180, accuracyM: 20 };
+  const { lat, lng } = pointFrom(from, metres, bearing);
+  return { lat, lng: ((lng + 540) % 360) - 180, accuracyM: 20 };
 }
 
 /** Every zoom of the square that holds `site`, so that no test leans on the bundled tiles. */

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-import { fonts, space, themedStyles } from '../../themes';
+import { View } from 'react-native';
+import { space, themedStyles } from '../../themes';
+import { Typography } from '../basics/Typography';
 import { pointsPerMetre, type Camera } from './camera';
 import { fitScale } from './marks';
 import { fromWorld } from './projection';
@@ -15,6 +16,7 @@ interface Props {
 }
 
 const scaleRoom = 64;
+const smallPrint = { weight: 'medium', color: 'soft', allowFontScaling: false } as const;
 
 export function MapFooter({ camera, bottom, scaled, credit }: Props): ReactElement {
   const { t } = useTranslation('map');
@@ -26,16 +28,16 @@ export function MapFooter({ camera, bottom, scaled, credit }: Props): ReactEleme
       {scaled && (
         <>
           <View style={[styles.bar, { width }]} />
-          <Text allowFontScaling={false} style={styles.text}>
+          <Typography {...smallPrint} style={styles.text}>
             {metres < 1000
               ? t('metres', { metres })
               : t('kilometres', { kilometres: metres / 1000 })}
-          </Text>
+          </Typography>
         </>
       )}
-      <Text allowFontScaling={false} style={[styles.text, styles.credit]}>
+      <Typography {...smallPrint} style={[styles.text, styles.credit]}>
         {credit}
-      </Text>
+      </Typography>
     </View>
   );
 }
@@ -50,7 +52,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'flex-end',
     gap: space.xs,
   },
-  text: { fontFamily: fonts.medium, fontSize: 10, lineHeight: 14, color: colors.soft },
+  text: { fontSize: 10, lineHeight: 14 },
   credit: { flex: 1, textAlign: 'right' },
   bar: {
     height: 6,

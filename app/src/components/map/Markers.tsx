@@ -1,9 +1,11 @@
 import Building from 'lucide-react-native/icons/building';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-import { fonts, radius, space, themedStyles, typeScale, usePalette } from '../../themes';
+import { View } from 'react-native';
+import { radius, space, themedStyles } from '../../themes';
 import { positionColors } from '../../themes/map-palette';
+import { Icon } from '../basics/Icon';
+import { Typography } from '../basics/Typography';
 import type { Camera } from './camera';
 import type { Marks } from './marks';
 import { clamp, type XY } from './projection';
@@ -23,7 +25,12 @@ interface Pinning {
 const kilometresFromM = 10_000;
 
 /** Large text would bury the map, and the checks below it say the same at any size. */
-const pillText = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
+const pillText = {
+  variant: 'caption',
+  weight: 'medium',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.2,
+} as const;
 
 function Pill({ Pin, camera, at, children }: Pinning & PinProps): ReactElement {
   const styles = useStyles();
@@ -45,7 +52,6 @@ function Pill({ Pin, camera, at, children }: Pinning & PinProps): ReactElement {
 export function Markers({ marks, ...pinning }: Pinning & { marks: Marks }): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const colors = usePalette();
   const { Pin, camera } = pinning;
   const { fence, phone, siteLabel, gap } = marks;
 
@@ -53,26 +59,26 @@ export function Markers({ marks, ...pinning }: Pinning & { marks: Marks }): Reac
     <>
       <Pin camera={camera} at={fence}>
         <View style={styles.site}>
-          <Building size={16} color={colors.onAccent} />
+          <Icon glyph={Building} size={16} color="onAccent" />
         </View>
       </Pin>
       {siteLabel && (
         <Pill {...pinning} at={siteLabel}>
-          <Text {...pillText} style={[styles.text, styles.name]}>
+          <Typography {...pillText} style={styles.name}>
             {siteLabel.name}
-          </Text>
-          <Text {...pillText} style={[styles.text, styles.figure]}>
+          </Typography>
+          <Typography {...pillText} style={styles.figure}>
             {t('radius', { metres: siteLabel.radiusM })}
-          </Text>
+          </Typography>
         </Pill>
       )}
       {gap && (
         <Pill {...pinning} at={gap.label}>
-          <Text {...pillText} style={[styles.text, { color: colors.bad }]}>
+          <Typography {...pillText} color="bad">
             {gap.metres < kilometresFromM
               ? t('metres', { metres: gap.metres })
               : t('kilometres', { kilometres: Math.round(gap.metres / 1000) })}
-          </Text>
+          </Typography>
         </Pill>
       )}
       {phone && (
@@ -114,7 +120,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.canvas,
   },
-  text: { ...typeScale.caption, fontFamily: fonts.medium, color: colors.ink },
   name: { flexShrink: 1 },
   figure: { flexShrink: 0 },
 }));
