@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
 import { fitCamera } from '../../app/src/components/map/camera.ts';
 import { layGround } from '../../app/src/components/map/ground.ts';
+import { demoFacility } from '../demo/people.ts';
+import { pointFrom } from '../geography.ts';
 import { readSites } from './geojson.ts';
 import { planTiles, toRows } from './plan.ts';
 import { toShapes } from './shapes.ts';
@@ -12,8 +14,8 @@ it.each([320, 390, 430])(
     const index = { credit, rows: toRows(planTiles(toShapes(features))) };
     const camera = fitCamera(
       {
-        site: { name: 'Campus', lat: 41.0431, lng: 29.0055, radiusM: 150 },
-        position: { lat: 41.04138, lng: 29.01101, accuracyM: 20 },
+        site: demoFacility,
+        position: { ...pointFrom(demoFacility, 500, 112), accuracyM: 20 },
         focus: 'both',
         labelled: true,
         covered: { top: 100, bottom: 28 },

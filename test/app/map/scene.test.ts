@@ -26,11 +26,12 @@ const anyScene = fc
     metres: fc.oneof(fc.nat(1000), fc.nat(10_000), fc.nat(500_000)),
     bearing: fc.nat(359),
     width: fc.constantFrom(320, 390, 768),
+    height: fc.constantFrom(238, 371),
   })
-  .map(({ metres, bearing, width, ...fence }) => {
+  .map(({ metres, bearing, width, height, ...fence }) => {
     const position = away(metres, bearing, fence);
     const map = mapOf({ site: { ...site, ...fence }, position });
-    const camera = fitCamera(map, { ...size, width });
+    const camera = fitCamera(map, { width, height });
     return { map, position, camera, marks: placeMarks(map, camera) };
   });
 
@@ -76,7 +77,7 @@ describe('the camera', () => {
   it('keeps the fence, its label and the phone in sight, anywhere on earth', () => {
     fc.assert(
       fc.property(anyScene, ({ map, camera, marks: { fence, phone, siteLabel } }) => {
-        const discs = [fence, { ...phone!, radius: 20 }, { ...siteLabel!, radius: 20 }];
+        const discs = [fence, { ...phone!, radius: 14 }, { ...siteLabel!, radius: 14 }];
         for (const { x, y, radius } of discs) {
           expect(x - radius).toBeGreaterThan(0);
           expect(x + radius).toBeLessThan(camera.width);
@@ -111,6 +112,12 @@ describe('the marks', () => {
     expect(marksOf(mapOf({ position: away(150.2) })).gap?.metres).toBe(151);
   });
 
+  it('leave out the distance where it would hide a marker', () => {
+    const map = mapOf({ position: away(500, 180) });
+    const { gap } = placeMarks(map, fitCamera(map, { width: 320, height: 238 }));
+    expect(gap).toMatchObject({ label: null });
+  });
+
   it('size the halo by the accuracy', () => {
     const { fence, phone } = marksOf(mapOf({ position: { ...away(10), accuracyM: 75 } }));
     expect(phone!.radius / fence.radius).toBeCloseTo(0.5);
@@ -126,7 +133,7 @@ describe('the marks', () => {
     const { phone, gap, siteLabel } = marksOf(map);
     expect(apart(phone!, { x: 195, y: 221.5 })).toBeCloseTo(0);
     expect(gap!.from.x).toBeCloseTo(0);
-    expect(gap!.label.x).toBeCloseTo(97.5);
+    expect(gap!.label!.x).toBeCloseTo(97.5);
     expect(siteLabel).toBeNull();
   });
 

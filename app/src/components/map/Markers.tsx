@@ -72,7 +72,7 @@ export function Markers({ marks, ...pinning }: Pinning & { marks: Marks }): Reac
           </Typography>
         </Pill>
       )}
-      {gap && (
+      {gap?.label && (
         <Pill {...pinning} at={gap.label}>
           <Typography {...pillText} color="bad">
             {gap.metres < kilometresFromM

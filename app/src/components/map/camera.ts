@@ -1,6 +1,6 @@
 import type { Point } from '@sitehand/core';
 import type { SiteMapProps } from '../../services/site-map';
-import { fromWorld, toWorld, worldMetres, worldStep, type XY } from './projection';
+import { clamp, fromWorld, toWorld, worldMetres, worldStep, type XY } from './projection';
 import { tileSet } from './tile-set';
 
 export interface Size {
@@ -20,15 +20,17 @@ const closestScale = (tileSet.pixels * 2 ** tileSet.maxZoom) / 1.5;
 const sideMargin = 44;
 const leastRoom = 60;
 
-/** In points: the margin above and below, and how far the site's own marks reach from it. */
-export const framing = { labelled: { margin: 28, reach: 36 }, bare: { margin: 12, reach: 22 } };
+/** However small the site is drawn, its fence and its label keep this many points from it. */
+export const leastReach = { fence: 22, label: 36 };
 
 /** Frames the subject in the part of the view that nothing covers. */
 export function fitCamera(
   { site, position, focus, labelled, covered }: SiteMapProps,
   { width, height }: Size,
 ): Camera {
-  const { margin, reach } = framing[labelled ? 'labelled' : 'bare'];
+  const clearHeight = height - covered.top - covered.bottom;
+  const margin = labelled ? clamp(clearHeight / 8, 16, 28) : 12;
+  const reach = labelled ? leastReach.label : leastReach.fence;
   const origin = toWorld(site);
   const radius = site.radiusM / worldMetres(site.lat);
   const still = { x: 0, y: 0 };
@@ -41,7 +43,7 @@ export function fitCamera(
   }
   const scale = Math.min(
     scaleToFit(held.x, width - 2 * sideMargin),
-    scaleToFit(held.y, height - covered.top - covered.bottom - 2 * margin),
+    scaleToFit(held.y, clearHeight - 2 * margin),
     closestScale,
   );
 

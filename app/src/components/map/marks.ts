@@ -1,6 +1,6 @@
 import { metresBetween, shownMetres } from '@sitehand/core';
 import type { SiteMapProps } from '../../services/site-map';
-import { framing, pointsPerMetre, toView, type Camera } from './camera';
+import { leastReach, pointsPerMetre, toView, type Camera } from './camera';
 import type { XY } from './projection';
 
 export interface Disc extends XY {
@@ -13,14 +13,14 @@ export interface Marks {
   /** Its radius is the accuracy halo's. */
   phone: (Disc & { side: 'inside' | 'outside' }) | null;
   siteLabel: (XY & { name: string; radiusM: number }) | null;
-  /** The dotted line from the site to a phone outside it. */
-  gap: { from: XY; to: XY; label: XY; metres: number } | null;
+  /** The dotted line from the site to a phone outside it, labelled if there is room. */
+  gap: { from: XY; to: XY; label: XY | null; metres: number } | null;
 }
 
 type Box = Record<'left' | 'right' | 'top' | 'bottom', number>;
 
-/** How far the middle of a label keeps from the middle of the phone's dot. */
-const clearance = { above: 24, beside: 44 };
+/** How far the middle of a label keeps from the middle of a marker. */
+const clearance = { above: 24, beside: 40 };
 
 const holds = ({ left, right, top, bottom }: Box, { x, y }: XY): boolean =>
   left <= x && x <= right && top <= y && y <= bottom;
@@ -45,17 +45,21 @@ function placeGap(fence: Disc, phone: XY, metres: number, view: Box, clear: Box)
   });
   const length = Math.hypot(phone.x - fence.x, phone.y - fence.y);
   const beyondFence = (Math.max(enters, fence.radius / length) + leaves) / 2;
-  const shortOfPhone = leaves - clearance.beside / length;
+  const shortOfPhone = leaves - Math.hypot(clearance.beside, clearance.above) / length;
   const label = along(Math.max(Math.min(beyondFence, shortOfPhone), (enters + leaves) / 2));
+  const crowded = [fence, phone].some(
+    ({ x, y }) =>
+      Math.abs(x - label.x) < clearance.beside && Math.abs(y - label.y) < clearance.above,
+  );
 
   // Cut to the view: a line to another continent would be millions of dots.
   const [first, last] = crossing(fence, phone, view);
-  return { from: along(first), to: along(last), label, metres };
+  return { from: along(first), to: along(last), label: crowded ? null : label, metres };
 }
 
 /** On top of the fence, unless the phone or the line to it is up there. */
 function placeSiteLabel(fence: Disc, phone: XY | null): XY {
-  const reach = Math.max(fence.radius, framing.labelled.reach);
+  const reach = Math.max(fence.radius, leastReach.label);
   const topIsTaken = phone !== null && phone.y < fence.y - reach + clearance.above;
   return { x: fence.x, y: fence.y + (topIsTaken ? reach : -reach) };
 }
@@ -78,7 +82,7 @@ export function placeMarks(
 
     // From far away the fence is widened to ring the marker, but never to take in the phone.
     const halfway = Math.hypot(at.x - fence.x, at.y - fence.y) / 2;
-    fence.radius = Math.max(fence.radius, Math.min(framing.bare.reach, halfway));
+    fence.radius = Math.max(fence.radius, Math.min(leastReach.fence, halfway));
     if (labelled && side === 'outside') {
       marks.gap = placeGap(fence, at, shownMetres(metres, radiusM), view, clear);
     }
