@@ -9,12 +9,14 @@ import type { Routes } from './http/handler.ts';
 import type { Job } from './jobs.ts';
 import { mediaRoutes } from './media/routes.ts';
 import { removeUnattachedMedia } from './media/sweep.ts';
+import { notificationRoutes } from './notifications/routes.ts';
+import type { WaitingRoom } from './notifications/waiting-room.ts';
 import type { Parts } from './parts.ts';
 
 const hourMs = 60 * 60 * 1000;
 
 /** The one place where areas meet: what one must do inside another's transaction is handed in here. */
-export function assembleRoutes(parts: Parts): Routes<Area> {
+export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
   return {
     ...attendanceRoutes(parts),
     ...authRoutes(parts),
@@ -22,6 +24,7 @@ export function assembleRoutes(parts: Parts): Routes<Area> {
     ...healthRoutes(parts),
     ...homeRoutes(parts),
     ...mediaRoutes(parts, () => Promise.resolve(false)),
+    ...notificationRoutes(parts, room),
   };
 }
 

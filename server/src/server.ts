@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { assembleJobs, assembleRoutes } from './areas.ts';
 import { createApp, type TrustProxy } from './http/app.ts';
 import { schedule } from './jobs.ts';
+import { listenForNotifications } from './notifications/listener.ts';
+import { createWaitingRoom } from './notifications/waiting-room.ts';
 import type { Parts } from './parts.ts';
 
 export interface ServerAddress {
@@ -24,18 +26,23 @@ export async function createServer(
   parts: Parts,
   { host, port, trustProxy = 0 }: ServerAddress,
 ): Promise<RunningServer> {
-  const http = createHttpServer(createApp(parts, assembleRoutes(parts), trustProxy));
+  const room = createWaitingRoom();
+  const http = createHttpServer(createApp(parts, assembleRoutes(parts, room), trustProxy));
   // Longer than a proxy keeps an idle connection, so that it never reuses one that we just closed.
   http.keepAliveTimeout = 75_000;
   await once(http.listen({ host, port, backlog: 4096 }), 'listening');
-  const jobStoppers = assembleJobs(parts).map((job) => schedule(parts, job));
+  const stoppers = [
+    listenForNotifications(parts, room),
+    ...assembleJobs(parts).map((job) => schedule(parts, job)),
+  ];
 
   return {
     port: (http.address() as AddressInfo).port,
     async stop() {
+      room.close();
       const sweep = setInterval(() => http.closeIdleConnections(), 100);
       const deadline = setTimeout(() => http.closeAllConnections(), stopGraceMs);
-      await Promise.all([once(http.close(), 'close'), ...jobStoppers.map((stop) => stop())]);
+      await Promise.all([once(http.close(), 'close'), ...stoppers.map((stop) => stop())]);
       clearInterval(sweep);
       clearTimeout(deadline);
     },

@@ -11,6 +11,7 @@ import { noAnswer } from '../../app/src/utils/failures';
 import { fakeAttendance } from './attendance';
 import { fakeDirectory } from './directory';
 import { fakeMedia } from './media';
+import { fakeNotifications } from './notifications';
 
 /** Each answers from its area's fixtures, or throws a rule's refusal. */
 export type FakeRoutes = { [Name in RouteName]?: (input: Checked<Name>) => Output<Name> };
@@ -34,7 +35,8 @@ export function createFakeApi() {
   const directory = fakeDirectory();
   const attendance = fakeAttendance(directory);
   const media = fakeMedia();
-  const areas = { directory, attendance, media };
+  const notifications = fakeNotifications(directory);
+  const areas = { directory, attendance, media, notifications };
 
   const routes: FakeRoutes = {
     ...Object.assign({}, ...Object.values(areas).map((area) => area.routes)),

@@ -6,6 +6,7 @@ import common from './en/common.json';
 import home from './en/home.json';
 import kit from './en/kit.json';
 import map from './en/map.json';
+import notifications from './en/notifications.json';
 
 const en = {
   attendance,
@@ -14,6 +15,7 @@ const en = {
   home,
   kit,
   map,
+  notifications,
 };
 
 declare module 'i18next' {

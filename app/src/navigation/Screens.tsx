@@ -5,6 +5,7 @@ import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ProfileScreen } from '../screens/auth/ProfileScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import type { StackParams, TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -25,6 +26,7 @@ export function Screens(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Attendance" component={AttendanceScreen} />
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
     </Stack.Navigator>
   );

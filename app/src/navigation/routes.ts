@@ -8,6 +8,7 @@ export type TabParams = {
 export type StackParams = {
   Attendance: undefined;
   NewPassword: undefined;
+  Notifications: undefined;
   Profile: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };

@@ -4,6 +4,7 @@ import { authContract } from '../auth/contract.ts';
 import { directoryContract } from '../directory/contract.ts';
 import { homeContract } from '../home/contract.ts';
 import { mediaContract } from '../media/contract.ts';
+import { notificationsContract } from '../notifications/contract.ts';
 import { healthContract } from './health.ts';
 
 export * from './fields.ts';
@@ -17,6 +18,7 @@ export const areas = {
   health: healthContract,
   home: homeContract,
   media: mediaContract,
+  notifications: notificationsContract,
 };
 
 export type Area = keyof typeof areas;

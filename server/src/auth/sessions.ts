@@ -4,7 +4,7 @@ import type { Queryable } from '../db/database.ts';
 import type { Parts } from '../parts.ts';
 import { sessions } from './tables.ts';
 
-const lifetimeMs = 30 * 24 * 60 * 60 * 1000;
+export const sessionLifetimeMs = 30 * 24 * 60 * 60 * 1000;
 
 export function hashToken(token: string): string {
   return hash('sha256', token);
@@ -13,7 +13,7 @@ export function hashToken(token: string): string {
 /** Gives the access token, of which only the hash is stored. */
 export async function startSession(db: Queryable, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  const expiresAt = new Date(now.getTime() + lifetimeMs);
+  const expiresAt = new Date(now.getTime() + sessionLifetimeMs);
   await db.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt });
   return token;
 }

@@ -1,6 +1,7 @@
 import { notificationKinds, targetTypes } from '@sitehand/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sessions } from '../auth/tables.ts';
 import { idColumn, instant } from '../db/columns.ts';
 import { users } from '../directory/tables.ts';
 
@@ -41,3 +42,21 @@ export const notificationCounters = pgTable('notification_counters', {
     .references(() => users.id),
   seq: integer().notNull(),
 });
+
+/** A token belongs to the sign-in that last registered it, and ends with it. */
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    token: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    platform: text().notNull(),
+  },
+  (table) => [index().on(table.sessionId)],
+);
+
+export type NotificationRow = typeof notifications.$inferSelect;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Column, Row, Tappable, Typography } from '../../components';
 import { useFacilityTime, useMe, useNow } from '../../hooks';
 import { radius, space, themedStyles } from '../../themes';
+import { Bell } from '../notifications/Bell';
 
 export const greetingHeight = 60;
 
@@ -35,6 +36,7 @@ export function Greeting({ clockedIn }: { clockedIn: boolean }): ReactElement {
           {now.format('dddd D MMMM')}
         </Typography>
       </Column>
+      <Bell />
     </Row>
   );
 }

@@ -1,0 +1,16 @@
+import type { Area, Notice } from '@sitehand/core';
+import type { StackParams } from '../../navigation/routes';
+
+export type Destination = {
+  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
+}[keyof StackParams];
+
+interface Target {
+  /** The screen that shows the record with this id. */
+  screen: (id: string) => Destination;
+  /** What an alert about such a record makes stale, besides Home and the notifications. */
+  areas: Area[];
+}
+
+/** For each kind of record that an alert can be about. */
+export const targets: Partial<Record<Notice['targetType'], Target>> = {};
