@@ -7,3 +7,4 @@ export * from './media/index.ts';
 export * from './notifications/index.ts';
 export * from './refusal.ts';
 export * from './search-text.ts';
+export * from './shifts/index.ts';

@@ -12,19 +12,22 @@ import { removeUnattachedMedia } from './media/sweep.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import type { WaitingRoom } from './notifications/waiting-room.ts';
 import type { Parts } from './parts.ts';
+import { shiftRoutes } from './shifts/routes.ts';
 
 const hourMs = 60 * 60 * 1000;
 
 /** The one place where areas meet: what one must do inside another's transaction is handed in here. */
 export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
+  const withLeave = { ...parts, readLeave: () => Promise.resolve([]) };
   return {
     ...attendanceRoutes(parts),
     ...authRoutes(parts),
     ...directoryRoutes(parts),
     ...healthRoutes(parts),
-    ...homeRoutes(parts),
+    ...homeRoutes(withLeave),
     ...mediaRoutes(parts, () => Promise.resolve(false)),
     ...notificationRoutes(parts, room),
+    ...shiftRoutes(withLeave),
   };
 }
 

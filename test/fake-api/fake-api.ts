@@ -12,6 +12,7 @@ import { fakeAttendance } from './attendance';
 import { fakeDirectory } from './directory';
 import { fakeMedia } from './media';
 import { fakeNotifications } from './notifications';
+import { fakeShifts } from './shifts';
 
 /** Each answers from its area's fixtures, or throws a rule's refusal. */
 export type FakeRoutes = { [Name in RouteName]?: (input: Checked<Name>) => Output<Name> };
@@ -36,7 +37,8 @@ export function createFakeApi() {
   const attendance = fakeAttendance(directory);
   const media = fakeMedia();
   const notifications = fakeNotifications(directory);
-  const areas = { directory, attendance, media, notifications };
+  const shifts = fakeShifts(directory);
+  const areas = { directory, attendance, media, notifications, shifts };
 
   const routes: FakeRoutes = {
     ...Object.assign({}, ...Object.values(areas).map((area) => area.routes)),

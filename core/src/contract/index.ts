@@ -5,6 +5,7 @@ import { directoryContract } from '../directory/contract.ts';
 import { homeContract } from '../home/contract.ts';
 import { mediaContract } from '../media/contract.ts';
 import { notificationsContract } from '../notifications/contract.ts';
+import { shiftsContract } from '../shifts/contract.ts';
 import { healthContract } from './health.ts';
 
 export * from './fields.ts';
@@ -19,6 +20,7 @@ export const areas = {
   home: homeContract,
   media: mediaContract,
   notifications: notificationsContract,
+  shifts: shiftsContract,
 };
 
 export type Area = keyof typeof areas;

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { attendanceRecordSchema } from '../attendance/contract.ts';
 import { nothing } from '../contract/fields.ts';
 import type { AreaContract } from '../contract/route.ts';
+import { currentShiftSchema } from '../shifts/days.ts';
 
 const homeSummarySchema = z.object({
   lastRecord: attendanceRecordSchema.nullable(),
+  shift: currentShiftSchema.nullable().describe("The shift under way, or else today's plan"),
 });
 export type HomeSummary = z.infer<typeof homeSummarySchema>;
 

@@ -1,0 +1,48 @@
+import {
+  addDays,
+  byDate,
+  monthOf,
+  planDayOf,
+  planDaySchema,
+  weeksOfMonth,
+  type ShiftPlan,
+} from '@sitehand/core';
+import { layLeaveOver, readCalendars } from './calendars.ts';
+import { membersOf } from './members.ts';
+import type { ShiftParts } from './parts.ts';
+import { snapshotOf } from './snapshots.ts';
+import type { PlanRow } from './tables.ts';
+import { wallClockOf } from './wall-clock.ts';
+
+async function finalizedGrid({ db }: ShiftParts, plan: PlanRow): Promise<ShiftPlan> {
+  const { people, days } = await snapshotOf(db, plan);
+  return { ...plan, people, days: planDaySchema.array().parse(days), nearDays: [], takenDays: [] };
+}
+
+/** The plan with its days, as the week grid shows it. */
+export async function gridOf(parts: ShiftParts, plan: PlanRow): Promise<ShiftPlan> {
+  if (plan.status === 'finalized') return finalizedGrid(parts, plan);
+
+  const { db, readLeave } = parts;
+  const dates = weeksOfMonth(plan.month).flat();
+  const range = { first: addDays(dates[0]!, -7), last: dates.at(-1)! };
+  const members = await membersOf(db, plan);
+  const people = members.map(({ id, fullName }) => ({ id, fullName }));
+  const ids = people.map(({ id }) => id);
+  const calendarOf = await readCalendars(db, ids, range);
+  layLeaveOver(calendarOf, await readLeave(db, ids, range), range);
+
+  const grid: ShiftPlan = { ...plan, people, days: [], nearDays: [], takenDays: [] };
+  for (const { id: userId, timeZone } of members) {
+    for (const entry of [...calendarOf(userId).values()].sort(byDate)) {
+      const { date, unitId = plan.unitId } = entry;
+      const inMonth = monthOf(date) === plan.month;
+      if (unitId === plan.unitId) {
+        grid[inMonth ? 'days' : 'nearDays'].push(planDayOf(entry, wallClockOf(timeZone)));
+      } else if (inMonth) {
+        grid.takenDays.push({ userId, date });
+      }
+    }
+  }
+  return grid;
+}
