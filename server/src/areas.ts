@@ -13,6 +13,7 @@ import { notificationRoutes } from './notifications/routes.ts';
 import type { WaitingRoom } from './notifications/waiting-room.ts';
 import type { Parts } from './parts.ts';
 import { shiftRoutes } from './shifts/routes.ts';
+import { workOrderRoutes } from './work-orders/routes.ts';
 
 const hourMs = 60 * 60 * 1000;
 
@@ -28,6 +29,7 @@ export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
     ...mediaRoutes(parts, () => Promise.resolve(false)),
     ...notificationRoutes(parts, room),
     ...shiftRoutes(withLeave),
+    ...workOrderRoutes(parts, () => Promise.resolve([])),
   };
 }
 

@@ -13,6 +13,7 @@ import { fakeDirectory } from './directory';
 import { fakeMedia } from './media';
 import { fakeNotifications } from './notifications';
 import { fakeShifts } from './shifts';
+import { fakeWorkOrders } from './work-orders';
 
 /** Each answers from its area's fixtures, or throws a rule's refusal. */
 export type FakeRoutes = { [Name in RouteName]?: (input: Checked<Name>) => Output<Name> };
@@ -38,7 +39,14 @@ export function createFakeApi() {
   const media = fakeMedia();
   const notifications = fakeNotifications(directory);
   const shifts = fakeShifts(directory);
-  const areas = { directory, attendance, media, notifications, shifts };
+  const areas = {
+    directory,
+    attendance,
+    media,
+    notifications,
+    shifts,
+    workOrders: fakeWorkOrders(directory),
+  };
 
   const routes: FakeRoutes = {
     ...Object.assign({}, ...Object.values(areas).map((area) => area.routes)),

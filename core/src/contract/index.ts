@@ -6,6 +6,7 @@ import { homeContract } from '../home/contract.ts';
 import { mediaContract } from '../media/contract.ts';
 import { notificationsContract } from '../notifications/contract.ts';
 import { shiftsContract } from '../shifts/contract.ts';
+import { workOrdersContract } from '../work-orders/contract.ts';
 import { healthContract } from './health.ts';
 
 export * from './fields.ts';
@@ -21,6 +22,7 @@ export const areas = {
   media: mediaContract,
   notifications: notificationsContract,
   shifts: shiftsContract,
+  workOrders: workOrdersContract,
 };
 
 export type Area = keyof typeof areas;

@@ -3,9 +3,14 @@ import { attendanceRecordSchema } from '../attendance/contract.ts';
 import { nothing } from '../contract/fields.ts';
 import type { AreaContract } from '../contract/route.ts';
 import { currentShiftSchema } from '../shifts/days.ts';
+import { orderBriefSchema } from '../work-orders/contract.ts';
 
 const homeSummarySchema = z.object({
   lastRecord: attendanceRecordSchema.nullable(),
+  openOrders: z.int().describe('How many unclosed orders my list shows'),
+  upNext: orderBriefSchema
+    .nullable()
+    .describe('My own order in progress, or else the last assigned'),
   shift: currentShiftSchema.nullable().describe("The shift under way, or else today's plan"),
 });
 export type HomeSummary = z.infer<typeof homeSummarySchema>;

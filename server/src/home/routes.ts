@@ -3,13 +3,16 @@ import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
 import { prepareCurrentShift } from '../shifts/current-shift.ts';
 import type { ShiftParts } from '../shifts/parts.ts';
+import { prepareOrdersOnHome } from '../work-orders/home.ts';
 
 export function homeRoutes(parts: Parts & ShiftParts): Routes<'home'> {
   const { db } = parts;
   const currentShift = prepareCurrentShift(parts);
+  const ordersOnHome = prepareOrdersOnHome(db);
   return {
     getHome: async ({ actor }) => ({
       lastRecord: await lastRecordOf(db, actor.id),
+      ...(await ordersOnHome(actor)),
       shift: await currentShift(actor),
     }),
   };
