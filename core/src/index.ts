@@ -1,3 +1,4 @@
+export * from './approvals/index.ts';
 export * from './attendance/index.ts';
 export * from './auth/contract.ts';
 export * from './contract/index.ts';

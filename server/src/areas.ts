@@ -1,4 +1,7 @@
 import type { Area } from '@sitehand/core';
+import { expireDocuments, type OnDecided } from './approvals/decide.ts';
+import { followAttempts } from './approvals/follow-attempts.ts';
+import { approvalRoutes } from './approvals/routes.ts';
 import { attendanceRoutes } from './attendance/routes.ts';
 import { authRoutes } from './auth/routes.ts';
 import { removeExpiredSessions } from './auth/sessions.ts';
@@ -17,10 +20,13 @@ import { workOrderRoutes } from './work-orders/routes.ts';
 
 const hourMs = 60 * 60 * 1000;
 
+const onDecided: OnDecided = () => Promise.resolve([]);
+
 /** The one place where areas meet: what one must do inside another's transaction is handed in here. */
 export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
   const withLeave = { ...parts, readLeave: () => Promise.resolve([]) };
   return {
+    ...approvalRoutes({ ...parts, onDecided }),
     ...attendanceRoutes(parts),
     ...authRoutes(parts),
     ...directoryRoutes(parts),
@@ -35,6 +41,8 @@ export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
 
 export function assembleJobs(parts: Parts): Job[] {
   return [
+    followAttempts({ ...parts, onDecided }),
+    { name: 'expired documents', everyMs: 5000, run: () => expireDocuments(parts) },
     { name: 'abandoned uploads', everyMs: hourMs, run: () => parts.files.removeAbandoned() },
     { name: 'expired sign-ins', everyMs: hourMs, run: () => removeExpiredSessions(parts) },
     { name: 'unattached media', everyMs: hourMs, run: () => removeUnattachedMedia(parts) },

@@ -4,6 +4,8 @@ export interface Job {
   name: string;
   everyMs: number;
   run: () => Promise<void>;
+  /** Waits for what `run` began and left running, when the server stops. */
+  finish?: () => Promise<void>;
 }
 
 /** Runs the job unless another process is running it. */
@@ -36,5 +38,6 @@ export function schedule(parts: Parts, job: Job): () => Promise<void> {
   return async () => {
     clearInterval(timer);
     await running;
+    await job.finish?.();
   };
 }

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { SignatureProvider } from './approvals/signature-provider.ts';
 import type { Database } from './db/database.ts';
 import type { FileStore } from './files/file-store.ts';
 
@@ -14,4 +15,6 @@ export interface Parts {
   db: Database;
   files: FileStore;
   log: Logger;
+  /** Without one, documents can be rejected but not signed. */
+  signatureProvider?: SignatureProvider;
 }

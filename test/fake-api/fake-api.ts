@@ -8,6 +8,7 @@ import {
 } from '@sitehand/core';
 import type { ApiClient } from '../../app/src/services/api';
 import { noAnswer } from '../../app/src/utils/failures';
+import { fakeApprovals } from './approvals';
 import { fakeAttendance } from './attendance';
 import { fakeDirectory } from './directory';
 import { fakeMedia } from './media';
@@ -35,12 +36,14 @@ export type FakeApi = ReturnType<typeof createFakeApi>;
 /** The API in memory, for screen tests. It is thin: what the server decides is tested on the server. */
 export function createFakeApi() {
   const directory = fakeDirectory();
+  const approvals = fakeApprovals(directory);
   const attendance = fakeAttendance(directory);
   const media = fakeMedia();
   const notifications = fakeNotifications(directory);
   const shifts = fakeShifts(directory);
   const areas = {
     directory,
+    approvals,
     attendance,
     media,
     notifications,

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { approvalsContract } from '../approvals/contract.ts';
 import { attendanceContract } from '../attendance/contract.ts';
 import { authContract } from '../auth/contract.ts';
 import { directoryContract } from '../directory/contract.ts';
@@ -14,6 +15,7 @@ export * from './route.ts';
 
 /** Every route, by the area that answers it. */
 export const areas = {
+  approvals: approvalsContract,
   attendance: attendanceContract,
   auth: authContract,
   directory: directoryContract,

@@ -7,6 +7,7 @@ import { orderBriefSchema } from '../work-orders/contract.ts';
 
 const homeSummarySchema = z.object({
   lastRecord: attendanceRecordSchema.nullable(),
+  pendingApprovals: z.int().nullable().describe('Null for someone with no part in approvals'),
   openOrders: z.int().describe('How many unclosed orders my list shows'),
   upNext: orderBriefSchema
     .nullable()

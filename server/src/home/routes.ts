@@ -1,3 +1,4 @@
+import { preparePendingApprovals } from '../approvals/lists.ts';
 import { lastRecordOf } from '../attendance/history.ts';
 import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
@@ -7,11 +8,13 @@ import { prepareOrdersOnHome } from '../work-orders/home.ts';
 
 export function homeRoutes(parts: Parts & ShiftParts): Routes<'home'> {
   const { db } = parts;
+  const pendingApprovalsOf = preparePendingApprovals(db);
   const currentShift = prepareCurrentShift(parts);
   const ordersOnHome = prepareOrdersOnHome(db);
   return {
     getHome: async ({ actor }) => ({
       lastRecord: await lastRecordOf(db, actor.id),
+      pendingApprovals: await pendingApprovalsOf(actor),
       ...(await ordersOnHome(actor)),
       shift: await currentShift(actor),
     }),
