@@ -1,5 +1,5 @@
 import 'react-native-get-random-values';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Vibration } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getUniqueId } from 'react-native-device-info';
 import { getNumberFormatSettings } from 'react-native-localize';
@@ -11,6 +11,8 @@ export const device: DeviceService = {
   newId: () => randomUuid(),
   decimalMark: () => getNumberFormatSettings().decimalSeparator,
   hideSplash: () => void BootSplash.hide({ fade: true }),
+  vibrate: () => Vibration.vibrate(),
+  usesScreenReader: () => AccessibilityInfo.isScreenReaderEnabled(),
   // iOS is "inactive" under a system prompt or Control Center, with the app still on screen.
   isInForeground: () => AppState.currentState !== 'background',
   watchForeground(onChange) {

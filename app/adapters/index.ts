@@ -1,4 +1,7 @@
+import { Platform } from 'react-native';
 import type { Services } from '../src/services';
+import { createPullChannel } from './alerts/pull-channel';
+import { createSystemAlerts } from './alerts/system-alerts';
 import { readBuildSettings } from './build-settings';
 import { device } from './device';
 import { createApiClient } from './http';
@@ -10,15 +13,19 @@ import { createVault } from './vault';
 
 export function createServices(): Services {
   const { serverUrl, ...build } = readBuildSettings();
+  const api = createApiClient(serverUrl);
+  const network = createNetworkService();
   const storage = createStorage();
   return {
-    api: createApiClient(serverUrl),
+    api,
     build,
     device,
-    network: createNetworkService(),
+    network,
     position: createPositionService(),
+    push: createPullChannel({ api, device, network, storage, platform: Platform.OS }),
     SiteMap,
     storage,
+    systemAlerts: createSystemAlerts({ device, storage }),
     vault: createVault(storage),
   };
 }

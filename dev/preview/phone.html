@@ -9,6 +9,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="launcher"></div>
     <div id="status-bar" aria-hidden="true">
       <span></span>
       <svg

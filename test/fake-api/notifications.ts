@@ -1,4 +1,5 @@
 import type { NotificationRecord } from '@sitehand/core';
+import type { PushChannel, PushMessage } from '../../app/src/services/push';
 import { newId, type FakeDirectory } from './directory';
 import type { FakeRoutes } from './fake-api';
 
@@ -7,6 +8,41 @@ export function fakeNotifications(directory: FakeDirectory) {
   const records: NotificationRecord[] = [];
   const mine = () => records.filter(({ userId }) => userId === directory.me.id);
   const unread = () => mine().filter(({ read }) => !read).length;
+
+  let listener: ((message: PushMessage) => void) | undefined;
+  const push: PushChannel = {
+    register: async () => newId(),
+    onMessage(next) {
+      listener = next;
+      return () => (listener = undefined);
+    },
+  };
+
+  /** Stores a notification for each argument, and pushes them to the phone as one message. */
+  function send(...changes: Partial<NotificationRecord>[]) {
+    const items = changes.map((change) => {
+      records.unshift({
+        id: newId(),
+        userId: directory.me.id,
+        seq: mine().length + 1,
+        kind: 'task',
+        title: 'New task for you',
+        body: 'Robin Hale assigned WO-1001: Leaking pipe.',
+        targetType: 'work_order',
+        targetId: newId(),
+        read: false,
+        at: new Date().toISOString(),
+        ...change,
+      });
+      return { ...records[0] };
+    });
+    listener?.({ kind: 'notifications', items });
+  }
+
+  function endSignIn() {
+    directory.tokens.clear();
+    listener?.({ kind: 'signInEnded' });
+  }
 
   const routes: FakeRoutes = {
     listNotifications({ cursor = Infinity, limit }) {
@@ -28,5 +64,5 @@ export function fakeNotifications(directory: FakeDirectory) {
       more: false,
     }),
   };
-  return { records, routes };
+  return { records, routes, push, send, endSignIn };
 }

@@ -39,3 +39,4 @@ export * from './sheets/LeaveGuard';
 export * from './sheets/NoteSheet';
 export * from './sheets/PickerSheet';
 export * from './sheets/Sheet';
+export { Topmost } from './sheets/Topmost';

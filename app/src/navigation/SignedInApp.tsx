@@ -1,7 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Topmost } from '../components';
 import { useRead, useStoreDispatch } from '../hooks';
 import { profileRead } from '../redux/session';
+import { AlertBanner } from '../screens/notifications/AlertBanner';
+import { SystemAlertTaps } from '../screens/notifications/SystemAlertTaps';
 import { usePalette, useScheme } from '../themes';
 import { Screens } from './Screens';
 
@@ -18,13 +21,17 @@ function ProfileKeeper(): null {
 export function SignedInApp(): ReactElement {
   const { canvas } = usePalette();
   const dark = useScheme() === 'dark';
+  const [ready, setReady] = useState(false);
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: canvas } }),
     [canvas, dark],
   );
   return (
-    <NavigationContainer theme={theme}>
-      <Screens />
+    <NavigationContainer theme={theme} onReady={() => setReady(true)}>
+      <Topmost content={<AlertBanner />}>
+        <Screens />
+      </Topmost>
+      {ready && <SystemAlertTaps />}
       <ProfileKeeper />
     </NavigationContainer>
   );

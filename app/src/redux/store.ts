@@ -10,6 +10,7 @@ import {
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import type { Services } from '../services';
+import { alerts } from './alerts';
 import { attendance } from './attendance';
 import { connection } from './connection';
 import { preferences } from './preferences';
@@ -21,6 +22,7 @@ import { personLeft, session } from './session';
 const storeVersion = 1;
 
 const slices = {
+  alerts: alerts.reducer,
   attendance: attendance.reducer,
   connection: connection.reducer,
   preferences: preferences.reducer,

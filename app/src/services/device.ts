@@ -12,6 +12,8 @@ export interface DeviceService {
   newId: () => string;
   decimalMark: () => string;
   hideSplash: () => void;
+  vibrate: () => void;
+  usesScreenReader: () => Promise<boolean>;
   isInForeground: () => boolean;
   watchForeground: (onChange: (inForeground: boolean) => void) => Unsubscribe;
 }

@@ -3,8 +3,10 @@ import type { ApiClient } from './api';
 import type { BuildInfo, DeviceService } from './device';
 import type { NetworkService } from './network';
 import type { PositionService } from './position';
+import type { PushChannel } from './push';
 import type { SiteMapProps } from './site-map';
 import type { KeyValueStorage, TokenVault } from './storage';
+import type { SystemAlerts } from './system-alerts';
 
 /** All that the app needs from outside itself. An entry point hands it to <App>. */
 export interface Services {
@@ -13,8 +15,10 @@ export interface Services {
   device: DeviceService;
   network: NetworkService;
   position: PositionService;
+  push: PushChannel;
   SiteMap: ComponentType<SiteMapProps>;
   storage: KeyValueStorage;
+  systemAlerts: SystemAlerts;
   vault: TokenVault;
 }
 

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../../app/App';
 import { demoFacility } from '../../demo/people.ts';
 import { createHandset, type Conditions, type Handset } from '../stand-ins/conditions';
+import { Launcher } from './Launcher';
 import { memoryOf } from './memory';
 import { previewServices } from './services';
 import { askInDialog } from './system-dialog';
@@ -27,6 +28,7 @@ handset.watch(() => memory.set('conditions', JSON.stringify(handset.get())));
 const services = previewServices(handset, memory);
 window.phone = { handset, expireSignIn: () => services.api.call('signOut', {}) };
 createRoot(document.getElementById('root')!).render(<App services={services} />);
+createRoot(document.getElementById('launcher')!).render(<Launcher handset={handset} />);
 
 function showTime(): void {
   const format = { timeStyle: 'short', timeZone: demoFacility.timeZone } as const;

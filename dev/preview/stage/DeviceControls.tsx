@@ -43,6 +43,27 @@ export function DeviceControls({ handset, expireSignIn }: PhoneControls): ReactE
         value={now.access}
         onChange={(access) => handset.set({ access })}
       />
+      <Choices
+        title="Notification settings"
+        labels={{
+          always: 'Allowed',
+          blocked: 'Blocked',
+          battery_saving: 'Battery saving',
+          maker_decides: 'Battery manager',
+          while_open: 'iPhone',
+        }}
+        value={now.alertReach}
+        onChange={(alertReach) => handset.set({ alertReach })}
+      />
+      <Choices
+        title="Alerts arrive by"
+        labels={{ held: 'Held pull (release)', polling: 'Polling' }}
+        value={now.channel}
+        onChange={(channel) => handset.set({ channel })}
+      />
+      <button className="wide" onClick={() => handset.set({ inForeground: !now.inForeground })}>
+        {now.inForeground ? 'Put the app in the background' : 'Bring the app back'}
+      </button>
       <button className="wide" onClick={() => void expireSignIn()}>
         Expire my sign-in
       </button>

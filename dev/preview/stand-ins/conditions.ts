@@ -1,4 +1,5 @@
 import type { LocationAccess } from '../../../app/src/services/position';
+import type { AlertLink, AlertReach, SystemAlert } from '../../../app/src/services/system-alerts';
 
 /** The state of a make-believe phone. The panel and the tests set it; the stand-ins report it. */
 export interface Conditions {
@@ -6,6 +7,12 @@ export interface Conditions {
   network: 'facility_wifi' | 'other_wifi' | 'unreadable' | 'mobile' | 'offline';
   access: LocationAccess;
   inForeground: boolean;
+  channel: 'held' | 'polling';
+  alertReach: AlertReach;
+  /** The system notifications on show, newest first. */
+  tray: SystemAlert[];
+  /** A tap on one of them, until the app hears of it. */
+  tapped?: AlertLink;
 }
 
 export const usualConditions: Conditions = {
@@ -13,6 +20,9 @@ export const usualConditions: Conditions = {
   network: 'facility_wifi',
   access: 'granted',
   inForeground: true,
+  channel: 'held',
+  alertReach: 'always',
+  tray: [],
 };
 
 export interface Handset {

@@ -4,6 +4,7 @@ import { demoFacility } from '../../demo/people.ts';
 import type { Handset } from './conditions';
 import { standInNetwork } from './network';
 import { standInPosition } from './position';
+import { standInSystemAlerts } from './system-alerts';
 
 /** Where one phone keeps what outlives a restart. A Map will do. */
 export interface Memory {
@@ -16,7 +17,7 @@ export const keychainKey = 'keychain';
 
 type DeviceServices = Pick<
   Services,
-  'build' | 'device' | 'network' | 'position' | 'storage' | 'vault'
+  'build' | 'device' | 'network' | 'position' | 'storage' | 'systemAlerts' | 'vault'
 >;
 
 /** The stand-ins that need no browser, which the screen tests use too. */
@@ -36,6 +37,8 @@ export function standInDevice(handset: Handset, memory: Memory): DeviceServices 
       newId: () => crypto.randomUUID(),
       decimalMark: () => (1.5).toLocaleString().charAt(1),
       hideSplash() {},
+      vibrate() {},
+      usesScreenReader: () => Promise.resolve(false),
       isInForeground: () => handset.get().inForeground,
       watchForeground: (onChange) =>
         handset.watch(() => onChange(handset.get().inForeground), 'inForeground'),
@@ -43,6 +46,7 @@ export function standInDevice(handset: Handset, memory: Memory): DeviceServices 
     network: standInNetwork(handset),
     position: standInPosition(handset),
     storage,
+    systemAlerts: standInSystemAlerts(handset),
     vault: {
       read: () => storage.getItem(keychainKey),
       write: (token) => storage.setItem(keychainKey, token),

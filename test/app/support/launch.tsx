@@ -38,6 +38,7 @@ export function testPhone(conditions: Partial<Conditions> = {}) {
   const services: Services = {
     ...standInDevice(handset, memory),
     api: fake.client,
+    push: fake.notifications.push,
     SiteMap: () => null,
   };
   let running;

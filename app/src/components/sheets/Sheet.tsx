@@ -10,6 +10,7 @@ import { radius, space, themedStyles } from '../../themes';
 import { Column, Row } from '../basics/Layout';
 import { Typography } from '../basics/Typography';
 import { RoundButton } from '../controls/RoundButton';
+import { TopmostInOverlay } from './Topmost';
 
 export interface OpenProps {
   visible: boolean;
@@ -37,6 +38,7 @@ export function Overlay({
       onRequestClose={onClose}
     >
       {children}
+      <TopmostInOverlay />
     </Modal>
   );
 }

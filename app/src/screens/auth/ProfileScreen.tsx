@@ -26,6 +26,7 @@ import { themeChoices, themeChosen } from '../../redux/preferences';
 import { signOut } from '../../redux/sign-in';
 import { useServices } from '../../services';
 import { radius, space, themedStyles } from '../../themes';
+import { AlertsRow } from '../notifications/AlertsRow';
 
 function Identity(): ReactElement {
   const { t } = useTranslation();
@@ -90,6 +91,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         </RowCard>
         <RowCard>
           <ThemeRow />
+          <AlertsRow />
           <ListRow
             chevron
             leading={<Icon glyph={KeyRound} color="soft" />}

@@ -15,6 +15,7 @@ import {
 import { useFacilityTime, useNow } from '../../hooks';
 import { ageText } from './age';
 import { NotificationRow } from './NotificationRow';
+import { ReachWarning } from './ReachWarning';
 import { useNotifications } from './useNotifications';
 
 export function NotificationsScreen(): ReactElement {
@@ -58,7 +59,12 @@ export function NotificationsScreen(): ReactElement {
         gap={0}
         keyOf={(item) => item.id}
         renderItem={renderItem}
-        header={markError && <Callout title={t('notMarked')} message={markError} />}
+        header={
+          <>
+            <ReachWarning />
+            {!!markError && <Callout title={t('notMarked')} message={markError} />}
+          </>
+        }
         empty={<EmptyState glyph={BellGlyph} title={t('empty')} message={t('emptyHint')} />}
       />
     </Page>

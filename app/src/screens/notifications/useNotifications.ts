@@ -1,7 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { NotificationRecord, Output } from '@sitehand/core';
-import { usePagedRead, useWrite, type Read } from '../../hooks';
-import { targets } from './targets';
+import { useState } from 'react';
+import { usePagedRead, useStoreDispatch, type Read } from '../../hooks';
+import { markRead } from './mark-read';
+import { useOpenAlert } from './useOpenAlert';
 
 interface Notifications {
   read: Read<Output<'listNotifications'>>;
@@ -12,18 +13,24 @@ interface Notifications {
 }
 
 export function useNotifications(): Notifications {
-  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
   const read = usePagedRead('listNotifications', {});
-  const mark = useWrite('markNotificationsRead');
+  const openAlert = useOpenAlert();
+  const [markError, setMarkError] = useState<string>();
+  const unread = read.data?.unread ?? 0;
+
+  async function markAllRead(): Promise<void> {
+    setMarkError(undefined);
+    // Only up to the newest on screen: one that is arriving just now has not been seen.
+    const error = await dispatch(markRead({ upToSeq: read.data?.items[0]?.seq ?? 0 }));
+    if (error?.status !== 401) setMarkError(error?.message);
+  }
+
   return {
     read,
-    unread: read.data?.unread ?? 0,
-    open({ id, targetType, targetId }) {
-      void mark.send({ ids: [id] });
-      const screen = targets[targetType]?.screen(targetId);
-      if (screen) navigation.dispatch(StackActions.push(screen.name, screen.params));
-    },
-    markAllRead: () => void mark.send({ upToSeq: read.data?.items[0]?.seq ?? 0 }),
-    markError: mark.error?.message,
+    unread,
+    open: (item) => openAlert({ userId: item.userId, about: item }),
+    markAllRead: () => void markAllRead(),
+    markError: unread > 0 ? markError : undefined,
   };
 }

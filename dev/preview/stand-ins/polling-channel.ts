@@ -1,0 +1,21 @@
+import { maxPageSize } from '@sitehand/core';
+import {
+  createCursorChannel,
+  type ChannelParts,
+} from '../../../app/adapters/alerts/cursor-channel';
+import { pause } from '../../../app/adapters/alerts/keep-trying';
+import type { PushChannel } from '../../../app/src/services/push';
+
+export const pollEveryMs = 5000;
+
+/** The local channel: it asks `GET /notifications` for newer ones every few seconds. */
+export function createPollingChannel(parts: ChannelParts, everyMs = pollEveryMs): PushChannel {
+  return createCursorChannel(parts, async ({ after, mayWait, signal }) => {
+    if (mayWait) await pause(everyMs, signal);
+    const input = { after, limit: maxPageSize };
+    const { data, error } = await parts.api.call('listNotifications', input, { signal });
+    if (error) return { error };
+    const { items, nextCursor } = data;
+    return { data: { items, cursor: items.at(-1)?.seq ?? after, more: nextCursor !== null } };
+  });
+}
