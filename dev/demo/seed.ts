@@ -7,10 +7,12 @@ import { movableClock } from '../movable-clock.ts';
 import { attendanceScenes } from './attendance.ts';
 import { entriesOf, seedDirectory } from './directory.ts';
 import type { Demo, Scene } from './scene.ts';
+import { shiftScenes } from './shifts.ts';
 
 const areas: ((demo: Demo) => Scene[] | Promise<Scene[]>)[] = [
   // Each area's history, which is played through the real API.
   attendanceScenes,
+  shiftScenes,
 ];
 
 /** Fills an empty, migrated database with a hospital whose history ends now. */
