@@ -19,9 +19,9 @@ export interface Read<Data> {
   reload: () => Promise<void>;
 }
 
-interface ReadOptions {
+interface ReadOptions<Data> {
   /** False for an answer that is not worth keeping on the phone, such as a search's. */
-  save?: boolean;
+  save?: boolean | ((data: Data) => boolean);
 }
 
 interface Query<Data> {
@@ -34,7 +34,11 @@ interface Query<Data> {
 
 const freshForMs = 10_000;
 
-function useSavedQuery<Data>(key: string, query: Query<Data>, save: boolean): Read<Data> {
+function useSavedQuery<Data>(
+  key: string,
+  query: Query<Data>,
+  saveIf: ReadOptions<Data>['save'],
+): Read<Data> {
   const { api } = useServices();
   const dispatch = useStoreDispatch();
   const navigation = useContext(NavigationContext);
@@ -42,11 +46,12 @@ function useSavedQuery<Data>(key: string, query: Query<Data>, save: boolean): Re
   const { currentData: data, fulfilledTimeStamp: readAt = 0, refetch } = query;
   const error = query.error as ApiFailure | undefined;
   const outOfReach = !!error && isOutOfReach(error);
+  const save = data !== undefined && (typeof saveIf === 'function' ? saveIf(data) : saveIf);
 
   useEffect(() => {
     const savedAt = api.now() - (Date.now() - readAt);
     if (outOfReach) dispatch(readForgotten(key));
-    else if (save && data !== undefined) dispatch(readSaved({ key, data, savedAt }));
+    else if (save) dispatch(readSaved({ key, data, savedAt }));
   }, [api, data, dispatch, key, outOfReach, readAt, save]);
 
   const reload = useCallback(async () => {
@@ -77,7 +82,7 @@ function useSavedQuery<Data>(key: string, query: Query<Data>, save: boolean): Re
 export function useRead<Name extends RouteName>(
   name: Name,
   input: Input<Name> | null,
-  { save = true, pollMs = 0 }: ReadOptions & { pollMs?: number } = {},
+  { save = true, pollMs = 0 }: ReadOptions<Output<Name>> & { pollMs?: number } = {},
 ): Read<Output<Name>> & { show: (data: Output<Name>) => void } {
   const dispatch = useStoreDispatch();
   const query = reads.useOneQuery(input ? { name, input } : skipToken, { pollingInterval: pollMs });
@@ -101,7 +106,7 @@ type ListName = {
 export function usePagedRead<Name extends ListName>(
   name: Name,
   input: Input<Name> | null,
-  { save = true, all = false }: ReadOptions & { all?: boolean } = {},
+  { save = true, all = false }: ReadOptions<unknown> & { all?: boolean } = {},
 ): Read<Output<Name>> & { loadMore: () => void } {
   const query = reads.usePagesInfiniteQuery(input ? { name, input } : skipToken);
   const read = useSavedQuery(`pages of ${name} ${JSON.stringify(input)}`, query, save);

@@ -7,6 +7,7 @@ import home from './en/home.json';
 import kit from './en/kit.json';
 import map from './en/map.json';
 import notifications from './en/notifications.json';
+import shifts from './en/shifts.json';
 
 const en = {
   attendance,
@@ -16,6 +17,7 @@ const en = {
   kit,
   map,
   notifications,
+  shifts,
 };
 
 declare module 'i18next' {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useForm } from '../../hooks';
 import type { Answer } from '../../services/api';
@@ -16,6 +16,8 @@ interface NoteSheetProps extends OpenProps {
   initialNote?: string;
   button: Pick<ButtonProps, 'label' | 'glyph' | 'variant'>;
   onSend: (note: string) => Promise<Answer<unknown>>;
+  /** To be read first, so the keyboard then waits for a tap on the field. */
+  children?: ReactNode;
 }
 
 /** An action that needs a note or reason. It closes on success; a refusal keeps the text. */
@@ -25,6 +27,7 @@ export function NoteSheet({
   initialNote = '',
   button,
   onSend,
+  children,
   ...sheet
 }: NoteSheetProps): ReactElement {
   const [refusal, setRefusal] = useState<string>();
@@ -42,7 +45,8 @@ export function NoteSheet({
 
   return (
     <Sheet {...sheet}>
-      <FormField multiline autoFocus {...field} {...form.field('note')} />
+      {children}
+      <FormField multiline autoFocus={!children} {...field} {...form.field('note')} />
       {!!refusal && <Callout title={refusal} />}
       <Button {...button} busy={form.isSubmitting} onPress={form.submit} />
     </Sheet>

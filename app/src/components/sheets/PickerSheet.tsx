@@ -21,7 +21,8 @@ export interface PickerProps<Value> {
   read?: Read<unknown>;
 }
 
-const searchFromCount = 9;
+/** A list of this many gets a search field. */
+export const searchFromCount = 9;
 
 /** A list to pick one from, with search once it is long. For a Sheet marked `list`. */
 export function PickerList<Value extends string>({
