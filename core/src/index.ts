@@ -9,4 +9,5 @@ export * from './notifications/index.ts';
 export * from './refusal.ts';
 export * from './search-text.ts';
 export * from './shifts/index.ts';
+export * from './stock/index.ts';
 export * from './work-orders/index.ts';

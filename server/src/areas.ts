@@ -16,6 +16,7 @@ import { notificationRoutes } from './notifications/routes.ts';
 import type { WaitingRoom } from './notifications/waiting-room.ts';
 import type { Parts } from './parts.ts';
 import { shiftRoutes } from './shifts/routes.ts';
+import { stockRoutes } from './stock/routes.ts';
 import { workOrderRoutes } from './work-orders/routes.ts';
 
 const hourMs = 60 * 60 * 1000;
@@ -35,6 +36,7 @@ export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
     ...mediaRoutes(parts, () => Promise.resolve(false)),
     ...notificationRoutes(parts, room),
     ...shiftRoutes(withLeave),
+    ...stockRoutes(parts),
     ...workOrderRoutes(parts, () => Promise.resolve([])),
   };
 }

@@ -66,6 +66,8 @@ export function fakeDirectory() {
       getMe: () => directory.me,
       listUnits: () => onePage(directory.units),
       listUnitMembers: () => ({ ...onePage(directory.members), supervisor: null }),
+      listPeople: () =>
+        onePage(directory.members.map((person) => ({ ...person, unitName: me.unit.name }))),
       listFacilities: () => onePage([directory.me.facility]),
       listCategories: () => onePage(directory.categories),
       listWarehouses: () => onePage(directory.warehouses),

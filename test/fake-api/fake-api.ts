@@ -14,6 +14,7 @@ import { fakeDirectory } from './directory';
 import { fakeMedia } from './media';
 import { fakeNotifications } from './notifications';
 import { fakeShifts } from './shifts';
+import { fakeStock } from './stock';
 import { fakeWorkOrders } from './work-orders';
 
 /** Each answers from its area's fixtures, or throws a rule's refusal. */
@@ -41,6 +42,7 @@ export function createFakeApi() {
   const media = fakeMedia();
   const notifications = fakeNotifications(directory);
   const shifts = fakeShifts(directory);
+  const stock = fakeStock(directory);
   const areas = {
     directory,
     approvals,
@@ -49,6 +51,7 @@ export function createFakeApi() {
     notifications,
     shifts,
     workOrders: fakeWorkOrders(directory),
+    stock,
   };
 
   const routes: FakeRoutes = {

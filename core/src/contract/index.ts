@@ -7,6 +7,7 @@ import { homeContract } from '../home/contract.ts';
 import { mediaContract } from '../media/contract.ts';
 import { notificationsContract } from '../notifications/contract.ts';
 import { shiftsContract } from '../shifts/contract.ts';
+import { stockContract } from '../stock/contract.ts';
 import { workOrdersContract } from '../work-orders/contract.ts';
 import { healthContract } from './health.ts';
 
@@ -24,6 +25,7 @@ export const areas = {
   media: mediaContract,
   notifications: notificationsContract,
   shifts: shiftsContract,
+  stock: stockContract,
   workOrders: workOrdersContract,
 };
 

@@ -77,6 +77,14 @@ export const directoryContract = {
     input: wholeList.extend({ id: idSchema }),
     output: pagedSchema(personSchema).extend({ supervisor: personSchema.nullable() }),
   },
+  listPeople: {
+    method: 'GET',
+    path: '/people',
+    summary: "Every unit's active members, by name, for a slip's counterparty",
+    access: ['warehouse'],
+    input: wholeList,
+    output: pagedSchema(personSchema.extend({ unitName: z.string() })),
+  },
   listFacilities: {
     method: 'GET',
     path: '/facilities',

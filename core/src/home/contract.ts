@@ -13,6 +13,10 @@ const homeSummarySchema = z.object({
     .nullable()
     .describe('My own order in progress, or else the last assigned'),
   shift: currentShiftSchema.nullable().describe("The shift under way, or else today's plan"),
+  criticalStock: z
+    .int()
+    .nullable()
+    .describe('In the warehouses that I keep; null without the role'),
 });
 export type HomeSummary = z.infer<typeof homeSummarySchema>;
 

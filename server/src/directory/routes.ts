@@ -50,6 +50,15 @@ export function directoryRoutes(parts: Parts): Routes<'directory'> {
     listWarehouses: ({ input }) => byName(db.select().from(warehouses), warehouses, input),
     listProducts: ({ input }) => byName(db.select(product).from(products), products, input),
 
+    listPeople({ input }) {
+      const people = db
+        .select({ id: users.id, fullName: users.fullName, unitName: units.name })
+        .from(users)
+        .innerJoin(units, eq(units.id, users.unitId))
+        .where(eq(users.active, true));
+      return byName(people, { id: users.id, name: users.fullName }, input);
+    },
+
     async listUnitMembers({ input }) {
       if (!(await db.$count(units, eq(units.id, input.id)))) throw notFound('Unit');
       const members = db

@@ -4,6 +4,7 @@ import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
 import { prepareCurrentShift } from '../shifts/current-shift.ts';
 import type { ShiftParts } from '../shifts/parts.ts';
+import { prepareCriticalCount } from '../stock/critical.ts';
 import { prepareOrdersOnHome } from '../work-orders/home.ts';
 
 export function homeRoutes(parts: Parts & ShiftParts): Routes<'home'> {
@@ -11,12 +12,14 @@ export function homeRoutes(parts: Parts & ShiftParts): Routes<'home'> {
   const pendingApprovalsOf = preparePendingApprovals(db);
   const currentShift = prepareCurrentShift(parts);
   const ordersOnHome = prepareOrdersOnHome(db);
+  const criticalCount = prepareCriticalCount(db);
   return {
     getHome: async ({ actor }) => ({
       lastRecord: await lastRecordOf(db, actor.id),
       pendingApprovals: await pendingApprovalsOf(actor),
       ...(await ordersOnHome(actor)),
       shift: await currentShift(actor),
+      criticalStock: await criticalCount(actor),
     }),
   };
 }

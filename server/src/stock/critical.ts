@@ -1,0 +1,63 @@
+import type { Checked, Output } from '@sitehand/core';
+import { and, count, eq, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Actor } from '../auth/actor.ts';
+import { onlyRow, type Database } from '../db/database.ts';
+import { pageOf } from '../db/paging.ts';
+import { alphabetical } from '../directory/name-order.ts';
+import { products, warehouses } from '../directory/tables.ts';
+import { decimalText, productJson } from './columns.ts';
+import { isKeptBy } from './keepers.ts';
+import { stockBalances } from './tables.ts';
+
+// Compared at each read, not stored: administrators change levels by SQL.
+function isCriticalFor(keeperId: string | Placeholder): SQL | undefined {
+  return and(
+    lte(stockBalances.onHand, products.criticalLevel),
+    isKeptBy(stockBalances.warehouseId, keeperId),
+  );
+}
+
+/** Its order changes with every slip, so the cursor is a plain offset. */
+export async function listCriticalStock(
+  db: Database,
+  actor: Actor,
+  { warehouseId, cursor = 0, limit }: Checked<'listCriticalStock'>,
+): Promise<Output<'listCriticalStock'>> {
+  const rows = await db
+    .select({
+      stock: {
+        productId: products.id,
+        product: productJson,
+        warehouseId: warehouses.id,
+        warehouseName: warehouses.name,
+        onHand: decimalText(stockBalances.onHand),
+      },
+      total: sql<number>`count(*) over ()`.mapWith(Number),
+    })
+    .from(stockBalances)
+    .innerJoin(products, eq(products.id, stockBalances.productId))
+    .innerJoin(warehouses, eq(warehouses.id, stockBalances.warehouseId))
+    .where(and(isCriticalFor(actor.id), warehouseId ? eq(warehouses.id, warehouseId) : undefined))
+    .orderBy(
+      sql`coalesce(${stockBalances.onHand} / nullif(${products.criticalLevel}, 0), 0)`,
+      alphabetical(products.name),
+      products.id,
+      warehouses.id,
+    )
+    .limit(limit + 1)
+    .offset(cursor);
+  const items = rows.map(({ stock }) => stock);
+  return { ...pageOf(items, limit, () => cursor + limit), total: rows[0]?.total ?? 0 };
+}
+
+/** Home's count, which is null without the warehouse role. */
+export function prepareCriticalCount(db: Database): (actor: Actor) => Promise<number | null> {
+  const query = db
+    .select({ total: count() })
+    .from(stockBalances)
+    .innerJoin(products, eq(products.id, stockBalances.productId))
+    .where(isCriticalFor(sql.placeholder('keeperId')))
+    .prepare('critical_stock_count');
+  return async ({ id, roles }) =>
+    roles.includes('warehouse') ? onlyRow(await query.execute({ keeperId: id })).total : null;
+}
