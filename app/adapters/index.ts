@@ -6,6 +6,7 @@ import { readBuildSettings } from './build-settings';
 import { device } from './device';
 import { createApiClient } from './http';
 import { SiteMap } from './map/SiteMap';
+import { media } from './media';
 import { createNetworkService } from './network';
 import { createPositionService } from './position';
 import { createStorage } from './storage';
@@ -20,6 +21,7 @@ export function createServices(): Services {
     api,
     build,
     device,
+    media,
     network,
     position: createPositionService(),
     push: createPullChannel({ api, device, network, storage, platform: Platform.OS }),

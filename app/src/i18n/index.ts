@@ -6,6 +6,7 @@ import common from './en/common.json';
 import home from './en/home.json';
 import kit from './en/kit.json';
 import map from './en/map.json';
+import media from './en/media.json';
 import notifications from './en/notifications.json';
 import shifts from './en/shifts.json';
 
@@ -16,6 +17,7 @@ const en = {
   home,
   kit,
   map,
+  media,
   notifications,
   shifts,
 };

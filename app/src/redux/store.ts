@@ -55,6 +55,7 @@ export function createStore(services: Services): { store: Store; persistor: Pers
     actionCreator: personLeft,
     effect(_action, { dispatch }) {
       dispatch(reads.util.resetApiState());
+      void services.media.files.clearCache();
     },
   });
 

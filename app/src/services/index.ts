@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { ApiClient } from './api';
 import type { BuildInfo, DeviceService } from './device';
+import type { MediaServices } from './media';
 import type { NetworkService } from './network';
 import type { PositionService } from './position';
 import type { PushChannel } from './push';
@@ -13,6 +14,7 @@ export interface Services {
   api: ApiClient;
   build: BuildInfo;
   device: DeviceService;
+  media: MediaServices;
   network: NetworkService;
   position: PositionService;
   push: PushChannel;

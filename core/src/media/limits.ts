@@ -9,6 +9,8 @@ export const maxMediaMb: Record<MediaKind, number> = { photo: 5, video: 50 };
 export const maxVideoS = 60;
 export const maxPhotoMegapixels = 52;
 
+export const emptyMediaFile = refuse(422, 'empty_file', 'The file is empty');
+
 export function checkMediaSize(kind: MediaKind, sizeBytes: number): Ruling {
   const maxMb = maxMediaMb[kind];
   if (sizeBytes <= maxMb * bytesPerMb) return { ok: true };

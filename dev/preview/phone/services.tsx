@@ -4,6 +4,7 @@ import type { Services } from '../../../app/src/services';
 import type { Handset } from '../stand-ins/conditions';
 import { standInDevice, type Memory } from '../stand-ins/device';
 import { chosenChannel, withPullsApart } from './channels';
+import { browserMedia } from './media';
 import { overRadio } from './radio';
 
 /** Only the device is stood in for: the HTTP client and the server are the real ones. */
@@ -14,6 +15,7 @@ export function previewServices(handset: Handset, memory: Memory): Services {
     ...standIns,
     api,
     push: chosenChannel(handset, { ...standIns, api, platform: 'web' }),
+    media: browserMedia(handset),
     SiteMap: (map) => <TileMap {...map} tileRoot="/tiles" />,
   };
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { checkMediaSize, type Media, type MediaKind } from '@sitehand/core';
+import { checkMediaSize, emptyMediaFile, type Media, type MediaKind } from '@sitehand/core';
 import { eq } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 import type { Database } from '../db/database.ts';
 import { isOutage } from '../db/errors.ts';
 import type { FileStore } from '../files/file-store.ts';
-import { HttpError, idTaken, orRefuse } from '../http/errors.ts';
+import { HttpError, idTaken, orRefuse, refused } from '../http/errors.ts';
 import type { Created } from '../http/handler.ts';
 import type { Upload } from '../http/uploads.ts';
 import type { Parts } from '../parts.ts';
@@ -33,7 +33,7 @@ async function store(
   { path, sizeBytes }: Upload,
   name: string,
 ): Promise<Content> {
-  if (sizeBytes === 0) throw new HttpError(422, 'empty_file', 'The file is empty');
+  if (sizeBytes === 0) throw refused(emptyMediaFile);
   const contentType = (await fileTypeFromFile(path))?.mime ?? '';
   const kind = kindOfType[contentType];
   if (!kind) {

@@ -4,6 +4,7 @@ import type { Services } from '../../../app/src/services';
 import { createHandset, type Conditions } from '../../../dev/preview/stand-ins/conditions';
 import { standInDevice } from '../../../dev/preview/stand-ins/device';
 import { createFakeApi } from '../../fake-api/fake-api';
+import { standInMedia } from './media';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T04:56:00Z') }));
 
@@ -35,16 +36,18 @@ export function testPhone(conditions: Partial<Conditions> = {}) {
   /** Answers the system's prompts; by default with the last choice, which agrees. */
   const ask = jest.fn(async (_question: string, choices: string[]) => choices.at(-1));
   const handset = createHandset(conditions, ask);
+  const media = standInMedia();
   const services: Services = {
     ...standInDevice(handset, memory),
     api: fake.client,
     push: fake.notifications.push,
+    media: media.services,
     SiteMap: () => null,
   };
   let running;
 
   const phone = {
-    ...{ fake, memory, ask, handset, services },
+    ...{ fake, memory, ask, handset, media, services },
     /** Starts the app, or starts it again with what it has stored. */
     async launch() {
       running?.unmount();
