@@ -1,4 +1,6 @@
 import pino from 'pino';
+import { createMssProvider } from './approvals/mss/client.ts';
+import { isMssConfigured, mssSettings } from './approvals/mss/settings.ts';
 import { connect } from './db/database.ts';
 import { openFileStore } from './files/file-store.ts';
 import { createLog } from './log.ts';
@@ -7,6 +9,9 @@ import { createServer } from './server.ts';
 import { readSettings, serverSettings } from './settings.ts';
 
 const settings = readSettings(serverSettings);
+const signatureProvider = isMssConfigured(process.env)
+  ? createMssProvider(readSettings(mssSettings), systemClock)
+  : undefined;
 // Buffered, because a write for every request would cost a fifth of the server's time.
 const output = pino.destination({ sync: false, minLength: 4096, periodicFlush: 200 });
 const log = createLog(settings.LOG_LEVEL, output);
@@ -14,7 +19,7 @@ const db = connect(settings.DATABASE_URL);
 const files = await openFileStore(settings.MEDIA_DIR);
 
 const server = await createServer(
-  { clock: systemClock, db, files, log },
+  { clock: systemClock, db, files, log, signatureProvider },
   { host: settings.HOST, port: settings.PORT, trustProxy: settings.TRUST_PROXY },
 );
 log.info({ host: settings.HOST, port: server.port }, 'listening');

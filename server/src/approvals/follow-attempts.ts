@@ -58,8 +58,8 @@ async function follow(
   const { db, clock, log } = parts;
   const answer = await callProvider(parts, provider, attempt);
   if (answer.result === 'failed') {
-    const { operatorCode, reason } = answer;
-    log.warn({ txn: attempt.txn, operatorCode, reason }, 'a signature failed');
+    const { reason, operatorCode, operatorReply } = answer;
+    log.warn({ txn: attempt.txn, reason, operatorCode, operatorReply }, 'a signature failed');
   }
   if (answer.result !== 'pending') return endAttempt(parts, attempt, answer);
   await db

@@ -18,7 +18,7 @@ export interface Ticket {
 export type Outcome = {
   providerTxnId?: string;
   operatorCode?: string;
-  /** The last reply, without any secret. */
+  /** What the operator said, for IT, without any secret. */
   operatorReply?: string;
 } & (
   | { result: 'signed'; signatureBlob: string; certificates: string[] }
