@@ -10,6 +10,7 @@ import { createServer } from '../server/src/server.ts';
 import { markDatabase, prepareDevDatabase } from './demo/database.ts';
 import { demoPassword } from './demo/people.ts';
 import { seedDemo } from './demo/seed.ts';
+import { clientOf, startOperatorFor } from './operator/wiring.ts';
 import { databaseName, databaseUrl, requirePostgres } from './postgres.ts';
 import { startLivePreview } from './preview-host.ts';
 
@@ -34,10 +35,20 @@ if (empty) {
   await markDatabase('seeded');
 }
 
-const server = await createServer(parts, {
-  host: '127.0.0.1',
-  port: Number(process.env.PORT ?? 3000),
-});
+// Long enough to see the countdown.
+const operator = await startOperatorFor(parts, 4000);
+const signatureProvider = clientOf(operator, systemClock);
+const server = await createServer(
+  { ...parts, signatureProvider },
+  {
+    host: '127.0.0.1',
+    port: Number(process.env.PORT ?? 3000),
+  },
+);
 const apiUrl = `http://127.0.0.1:${server.port}`;
-const preview = await startLivePreview(apiUrl, Number(process.env.PREVIEW_PORT ?? 5173));
+const preview = await startLivePreview(
+  apiUrl,
+  operator.url,
+  Number(process.env.PREVIEW_PORT ?? 5173),
+);
 console.log(`\n  Sitehand is at ${preview.url}\n  Its API is at  ${apiUrl}\n`);

@@ -10,6 +10,7 @@ import {
   type Plugin,
   type PreviewOptions,
 } from 'vite';
+import { answerPath } from './operator/answers.ts';
 
 export interface Preview {
   url: string;
@@ -70,8 +71,14 @@ function addressed(server: {
 }
 
 /** Serves the app's source, reloading on change. */
-export async function startLivePreview(apiUrl: string, port: number): Promise<Preview> {
-  const server = await createServer({ ...config(true), server: serving(apiUrl, port) });
+export async function startLivePreview(
+  apiUrl: string,
+  operatorUrl: string,
+  port: number,
+): Promise<Preview> {
+  const options = serving(apiUrl, port);
+  const proxy = { ...options.proxy, [answerPath]: operatorUrl };
+  const server = await createServer({ ...config(true), server: { ...options, proxy } });
   return addressed(await server.listen());
 }
 

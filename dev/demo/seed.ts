@@ -4,6 +4,8 @@ import type { Parts } from '../../server/src/parts.ts';
 import { createServer } from '../../server/src/server.ts';
 import { callerFor } from '../caller.ts';
 import { movableClock } from '../movable-clock.ts';
+import { clientOf, startOperatorFor } from '../operator/wiring.ts';
+import { approvalScenes } from './approvals.ts';
 import { attendanceScenes } from './attendance.ts';
 import { entriesOf, seedDirectory } from './directory.ts';
 import type { Demo, Scene } from './scene.ts';
@@ -11,6 +13,7 @@ import { shiftScenes } from './shifts.ts';
 
 const areas: ((demo: Demo) => Scene[] | Promise<Scene[]>)[] = [
   // Each area's history, which is played through the real API.
+  approvalScenes,
   attendanceScenes,
   shiftScenes,
 ];
@@ -21,7 +24,12 @@ export async function seedDemo(parts: Parts, password: string): Promise<void> {
   const now = new Date();
   const clock = movableClock();
   const ids = await seedDirectory(db, password);
-  const server = await createServer({ ...parts, clock }, { host: '127.0.0.1', port: 0 });
+  const operator = await startOperatorFor({ ...parts, clock }, 0);
+  const signatureProvider = clientOf(operator, clock);
+  const server = await createServer(
+    { ...parts, clock, signatureProvider },
+    { host: '127.0.0.1', port: 0 },
+  );
   try {
     const demo = { db, ids, as: {} } as Demo;
     for (const [person, id] of entriesOf(ids.people)) {
@@ -41,5 +49,6 @@ export async function seedDemo(parts: Parts, password: string): Promise<void> {
     await db.delete(sessions);
   } finally {
     await server.stop();
+    await operator.stop();
   }
 }

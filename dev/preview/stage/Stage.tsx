@@ -4,6 +4,7 @@ import type { PhoneControls } from '../phone/main';
 import { Choices } from './Choices';
 import { DeviceControls } from './DeviceControls';
 import { Logins } from './Logins';
+import { OperatorControl } from './OperatorControl';
 
 type PhoneName = 'first' | 'second';
 type Loaded = Partial<Record<PhoneName, { frame: HTMLIFrameElement; controls?: PhoneControls }>>;
@@ -74,6 +75,7 @@ export function Stage(): ReactElement {
         )}
         {frame && <Logins frame={frame} phoneName={chosen} />}
         {controls && <DeviceControls {...controls} />}
+        <OperatorControl />
       </aside>
     </main>
   );
