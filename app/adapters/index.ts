@@ -8,6 +8,7 @@ import { createApiClient } from './http';
 import { SiteMap } from './map/SiteMap';
 import { media } from './media';
 import { createNetworkService } from './network';
+import { DateTimePicker } from './picker/DateTimePicker';
 import { createPositionService } from './position';
 import { createStorage } from './storage';
 import { createVault } from './vault';
@@ -20,6 +21,7 @@ export function createServices(): Services {
   return {
     api,
     build,
+    DateTimePicker,
     device,
     media,
     network,

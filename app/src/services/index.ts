@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { ApiClient } from './api';
+import type { DateTimePickerProps } from './date-time-picker';
 import type { BuildInfo, DeviceService } from './device';
 import type { MediaServices } from './media';
 import type { NetworkService } from './network';
@@ -13,6 +14,7 @@ import type { SystemAlerts } from './system-alerts';
 export interface Services {
   api: ApiClient;
   build: BuildInfo;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   device: DeviceService;
   media: MediaServices;
   network: NetworkService;

@@ -3,6 +3,7 @@ import app from '../../../app/package.json';
 import { demoFacility } from '../../demo/people.ts';
 import type { Handset } from './conditions';
 import { standInNetwork } from './network';
+import { StandInDateTimePicker } from './picker/DateTimePicker';
 import { standInPosition } from './position';
 import { standInSystemAlerts } from './system-alerts';
 
@@ -17,7 +18,14 @@ export const keychainKey = 'keychain';
 
 type DeviceServices = Pick<
   Services,
-  'build' | 'device' | 'network' | 'position' | 'storage' | 'systemAlerts' | 'vault'
+  | 'build'
+  | 'DateTimePicker'
+  | 'device'
+  | 'network'
+  | 'position'
+  | 'storage'
+  | 'systemAlerts'
+  | 'vault'
 >;
 
 /** The stand-ins that need no browser, which the screen tests use too. */
@@ -32,6 +40,7 @@ export function standInDevice(handset: Handset, memory: Memory): DeviceServices 
 
   return {
     build: { organizationName: demoFacility.name, version: app.version },
+    DateTimePicker: StandInDateTimePicker,
     device: {
       id: () => Promise.resolve(deviceId),
       newId: () => crypto.randomUUID(),

@@ -29,14 +29,16 @@ export function FieldButton({
   error,
   onPress,
   chevron = true,
-}: OpenerProps & { chevron?: boolean }): ReactElement {
+  expanded,
+}: OpenerProps & { chevron?: boolean; expanded?: boolean }): ReactElement {
   const field = useFieldStyles();
   return (
     <Labelled label={label} error={error}>
       <Tappable
         aria-label={`${label}: ${text || placeholder}`}
+        aria-expanded={expanded}
         onPress={onPress}
-        style={[field.box, !!error && field.invalid]}
+        style={[field.box, expanded && field.focused, !!error && field.invalid]}
       >
         {glyph && <Icon glyph={glyph} color="soft" />}
         <Typography color={text ? 'ink' : 'soft'} numberOfLines={2} style={flexible.grow}>
