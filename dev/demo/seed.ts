@@ -10,11 +10,13 @@ import { attendanceScenes } from './attendance.ts';
 import { entriesOf, seedDirectory } from './directory.ts';
 import type { Demo, Scene } from './scene.ts';
 import { shiftScenes } from './shifts.ts';
+import { workOrderScenes } from './work-orders.ts';
 
 const areas: ((demo: Demo) => Scene[] | Promise<Scene[]>)[] = [
   // Each area's history, which is played through the real API.
   approvalScenes,
   attendanceScenes,
+  workOrderScenes,
   shiftScenes,
 ];
 

@@ -9,6 +9,7 @@ import map from './en/map.json';
 import media from './en/media.json';
 import notifications from './en/notifications.json';
 import shifts from './en/shifts.json';
+import workOrders from './en/work-orders.json';
 
 const en = {
   attendance,
@@ -20,6 +21,7 @@ const en = {
   media,
   notifications,
   shifts,
+  workOrders,
 };
 
 declare module 'i18next' {

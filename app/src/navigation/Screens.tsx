@@ -6,6 +6,9 @@ import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ProfileScreen } from '../screens/auth/ProfileScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { NewOrderScreen } from '../screens/work-orders/NewOrderScreen';
+import { OrderScreen } from '../screens/work-orders/OrderScreen';
+import { WorkScreen } from '../screens/work-orders/WorkScreen';
 import type { StackParams, TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -16,6 +19,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Work" component={WorkScreen} />
     </Tab.Navigator>
   );
 }
@@ -25,9 +29,11 @@ export function Screens(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Attendance" component={AttendanceScreen} />
+      <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="WorkOrder" component={OrderScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,14 +3,17 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Home: undefined;
+  Work: undefined;
 };
 
 export type StackParams = {
   Attendance: undefined;
+  NewOrder: undefined;
   NewPassword: undefined;
   Notifications: undefined;
   Profile: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  WorkOrder: { id: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid, Section, ToolTile } from '../../components';
@@ -18,6 +19,12 @@ export function Tools(): ReactElement {
           glyph={MapPinCheck}
           tone="good"
           onPress={() => navigation.navigate('Attendance')}
+        />
+        <ToolTile
+          label={t('tools.workOrders')}
+          glyph={Wrench}
+          tone="info"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Work' })}
         />
       </Grid>
     </Section>

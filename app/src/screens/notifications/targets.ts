@@ -13,4 +13,6 @@ interface Target {
 }
 
 /** For each kind of record that an alert can be about. */
-export const targets: Partial<Record<Notice['targetType'], Target>> = {};
+export const targets: Partial<Record<Notice['targetType'], Target>> = {
+  work_order: { screen: (id) => ({ name: 'WorkOrder', params: { id } }), areas: ['workOrders'] },
+};

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import {
+  Button,
+  EmptyState,
+  Loaded,
+  Page,
+  PageHeader,
+  PageList,
+  TextButton,
+} from '../../components';
+import { useMe } from '../../hooks';
+import { Bell } from '../notifications/Bell';
+import { OrderCard } from './OrderCard';
+import { OrderFilters } from './OrderFilters';
+import { noFilter, useOrderList } from './useOrderList';
+
+export function WorkScreen(): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation();
+  const roomy = useWindowDimensions().width >= 360;
+  const manages = useMe().managedUnits.length > 0;
+  const { filter, changeFilter, orders, read } = useOrderList();
+  const openForm = (): void => navigation.navigate('NewOrder');
+
+  const empty = shallowEqual(filter, noFilter) ? (
+    <EmptyState
+      glyph={Wrench}
+      tone="info"
+      title={t('list.none')}
+      message={t(manages ? 'list.noneForManagers' : 'list.noneForStaff')}
+      action={manages ? { label: t('new.title'), glyph: Plus, onPress: openForm } : undefined}
+    />
+  ) : (
+    <EmptyState
+      glyph={SearchX}
+      title={t('list.noMatch')}
+      message={t('list.noMatchHint')}
+      action={{ label: t('list.clear'), onPress: () => changeFilter(noFilter) }}
+    />
+  );
+
+  const footer = (
+    <Loaded read={read} skeleton={[92]}>
+      {() =>
+        filter.status === 'active' &&
+        !!filter.query.trim() && (
+          <TextButton
+            label={t('list.searchClosed')}
+            onPress={() => changeFilter({ status: 'any' })}
+          />
+        )
+      }
+    </Loaded>
+  );
+
+  return (
+    <Page>
+      <PageHeader tab title={t('list.title')}>
+        {manages && (
+          <Button small label={t('list.new')} glyph={roomy ? Plus : undefined} onPress={openForm} />
+        )}
+        <Bell />
+      </PageHeader>
+      <PageList
+        read={read}
+        items={orders}
+        keyOf={(order) => order.id}
+        renderItem={(order) => <OrderCard order={order} />}
+        header={<OrderFilters filter={filter} onChange={changeFilter} manages={manages} />}
+        empty={empty}
+        footer={orders.length > 0 || read.data ? footer : undefined}
+      />
+    </Page>
+  );
+}
