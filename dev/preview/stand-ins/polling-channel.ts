@@ -6,10 +6,8 @@ import {
 import { pause } from '../../../app/adapters/alerts/keep-trying';
 import type { PushChannel } from '../../../app/src/services/push';
 
-export const pollEveryMs = 5000;
-
 /** The local channel: it asks `GET /notifications` for newer ones every few seconds. */
-export function createPollingChannel(parts: ChannelParts, everyMs = pollEveryMs): PushChannel {
+export function createPollingChannel(parts: ChannelParts, everyMs = 5000): PushChannel {
   return createCursorChannel(parts, async ({ after, mayWait, signal }) => {
     if (mayWait) await pause(everyMs, signal);
     const input = { after, limit: maxPageSize };
