@@ -1,11 +1,32 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { isOutage } from './errors.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 const ignore = (): void => {};
+const naming = { casing: 'snake_case' } as const;
+
+/**
+ * Given a pool, Drizzle keeps a connection for good when `begin` fails, and hands back one whose
+ * `rollback` timed out, for the next transaction to commit its half-done work.
+ */
+function transactionsOn(pool: pg.Pool): Database['transaction'] {
+  return async (work, config) => {
+    const client = await pool.connect();
+    let unusable = false;
+    try {
+      return await drizzle(client, naming).transaction(work, config);
+    } catch (error) {
+      unusable = isOutage(error);
+      throw error;
+    } finally {
+      client.release(unusable);
+    }
+  };
+}
 
 export function connect(url: string): Database {
   const pool = new pg.Pool({
@@ -21,7 +42,7 @@ export function connect(url: string): Database {
   });
   // A broken connection already fails its query and leaves the pool. Unheard, it ends the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, naming), { transaction: transactionsOn(pool) });
 }
 
 /** The row of a statement that always gives one, such as an insert with `returning`. */
