@@ -7,6 +7,7 @@ export * from './home/contract.ts';
 export * from './media/index.ts';
 export * from './notifications/index.ts';
 export * from './refusal.ts';
+export * from './requests/index.ts';
 export * from './search-text.ts';
 export * from './shifts/index.ts';
 export * from './stock/index.ts';

@@ -13,6 +13,7 @@ import { fakeAttendance } from './attendance';
 import { fakeDirectory } from './directory';
 import { fakeMedia } from './media';
 import { fakeNotifications } from './notifications';
+import { fakeRequests } from './requests';
 import { fakeShifts } from './shifts';
 import { fakeStock } from './stock';
 import { fakeWorkOrders } from './work-orders';
@@ -49,6 +50,7 @@ export function createFakeApi() {
     attendance,
     media,
     notifications,
+    requests: fakeRequests(directory, media),
     shifts,
     workOrders: fakeWorkOrders(directory),
     stock,

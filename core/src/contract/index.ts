@@ -6,6 +6,7 @@ import { directoryContract } from '../directory/contract.ts';
 import { homeContract } from '../home/contract.ts';
 import { mediaContract } from '../media/contract.ts';
 import { notificationsContract } from '../notifications/contract.ts';
+import { requestsContract } from '../requests/contract.ts';
 import { shiftsContract } from '../shifts/contract.ts';
 import { stockContract } from '../stock/contract.ts';
 import { workOrdersContract } from '../work-orders/contract.ts';
@@ -24,6 +25,7 @@ export const areas = {
   home: homeContract,
   media: mediaContract,
   notifications: notificationsContract,
+  requests: requestsContract,
   shifts: shiftsContract,
   stock: stockContract,
   workOrders: workOrdersContract,

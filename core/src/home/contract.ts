@@ -12,6 +12,7 @@ const homeSummarySchema = z.object({
   upNext: orderBriefSchema
     .nullable()
     .describe('My own order in progress, or else the last assigned'),
+  openRequests: z.int().describe('How many of my own are not yet finished'),
   shift: currentShiftSchema.nullable().describe("The shift under way, or else today's plan"),
   criticalStock: z
     .int()

@@ -2,6 +2,7 @@ import { preparePendingApprovals } from '../approvals/lists.ts';
 import { lastRecordOf } from '../attendance/history.ts';
 import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
+import { prepareOpenRequests } from '../requests/list.ts';
 import { prepareCurrentShift } from '../shifts/current-shift.ts';
 import type { ShiftParts } from '../shifts/parts.ts';
 import { prepareCriticalCount } from '../stock/critical.ts';
@@ -12,12 +13,14 @@ export function homeRoutes(parts: Parts & ShiftParts): Routes<'home'> {
   const pendingApprovalsOf = preparePendingApprovals(db);
   const currentShift = prepareCurrentShift(parts);
   const ordersOnHome = prepareOrdersOnHome(db);
+  const openRequestsOf = prepareOpenRequests(db);
   const criticalCount = prepareCriticalCount(db);
   return {
     getHome: async ({ actor }) => ({
       lastRecord: await lastRecordOf(db, actor.id),
       pendingApprovals: await pendingApprovalsOf(actor),
       ...(await ordersOnHome(actor)),
+      openRequests: await openRequestsOf(actor),
       shift: await currentShift(actor),
       criticalStock: await criticalCount(actor),
     }),

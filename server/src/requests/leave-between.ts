@@ -1,0 +1,36 @@
+import type { DateRange, ShiftLeave } from '@sitehand/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../db/database.ts';
+import { users } from '../directory/tables.ts';
+import { isStandingLeave, leaveDates, requests } from './tables.ts';
+
+/** These people's submitted and approved leave that touches the dates, earliest first. Never the reason. */
+export function leaveBetween(
+  db: Queryable,
+  userIds: string[],
+  { first, last }: DateRange,
+): Promise<(ShiftLeave & { userId: string })[]> {
+  return (
+    db
+      .select({
+        ...leaveDates,
+        requestId: requests.id,
+        userId: requests.requesterId,
+        status: sql<ShiftLeave['status']>`${requests.status}`,
+        approverName: users.fullName,
+      })
+      .from(requests)
+      .innerJoin(users, eq(users.id, requests.approverId))
+      .where(
+        and(
+          sql`${requests.requesterId} = any(${sql.param(userIds)})`,
+          isStandingLeave,
+          sql`leave_start <= ${last} and leave_end >= ${first}`,
+        ),
+      )
+      .orderBy(requests.leaveStart)
+      // Home asks this for everyone, so the database keeps its plan.
+      .prepare('leave_between')
+      .execute()
+  );
+}

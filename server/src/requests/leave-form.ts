@@ -1,0 +1,99 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import { describeLeave, type LeaveDates } from '@sitehand/core';
+import PDFDocument from 'pdfkit';
+
+/** It names no approver: a form never changes, and may pass to the next one. */
+export interface LeaveForm extends LeaveDates {
+  id: string;
+  description: string;
+  requester: { fullName: string; username: string; facility: { name: string } };
+  unitName: string;
+  /** On the facility's wall clock. */
+  sent: { date: string; time: string };
+}
+
+type Pdf = PDFKit.PDFDocument;
+
+// The built-in fonts drop Turkish letters without an error.
+const fontPath = createRequire(import.meta.url).resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
+
+const margin = 56;
+const width = 483;
+const labelWidth = 104;
+const footerTop = 750;
+const inks = { text: '#000000', soft: '#5C5C5C', line: '#D0D0D0', accent: '#1E6B27' };
+
+/** Shrinks the text until all of it fits. Before that gets hard to read, ¶ stands for its line breaks. */
+function writeWithin(pdf: Pdf, text: string, x: number, y: number, height: number): void {
+  const box = { width: margin + width - x, height: Infinity };
+  const runOn = text.replace(/\s*[\n\v\f\u0085\u2028\u2029]\s*/g, ' ¶ ');
+  const settings = [
+    ...[11, 9, 7].map((size) => ({ size, words: text })),
+    ...[7, 6, 5, 4, 3].map((size) => ({ size, words: runOn })),
+  ];
+  const { size, words } = settings.find(
+    (setting) => pdf.fontSize(setting.size).heightOfString(setting.words, box) <= height,
+  ) ?? { size: 2, words: runOn };
+  pdf.fontSize(size).fillColor(inks.text).text(words, x, y, box);
+}
+
+function rule(pdf: Pdf, y: number, color = inks.line): void {
+  pdf.rect(margin, y, width, 0.75).fill(color);
+}
+
+function writeRow(pdf: Pdf, label: string, value: string, height = 28): void {
+  const top = pdf.y + 20;
+  rule(pdf, top - 10);
+  pdf
+    .fontSize(9)
+    .fillColor(inks.soft)
+    .text(label, margin, top + 1.5);
+  writeWithin(pdf, value, margin + labelWidth, top, height);
+}
+
+export async function drawLeaveForm(form: LeaveForm, at: Date): Promise<Buffer> {
+  const { id, description, requester, unitName, sent } = form;
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin,
+    lang: 'en',
+    // The subject keeps the reason exactly as typed, also in scripts that the font cannot draw.
+    info: {
+      Title: 'Leave request',
+      Author: requester.fullName,
+      Subject: description,
+      CreationDate: at,
+    },
+  });
+  pdf.font(await readFile(fontPath));
+
+  pdf.rect(margin, margin, 36, 4).fill(inks.accent);
+  pdf
+    .fontSize(24)
+    .fillColor(inks.text)
+    .text('Leave request', margin, margin + 16);
+  pdf
+    .fontSize(13)
+    .fillColor(inks.accent)
+    .text(describeLeave(form), margin, pdf.y + 4);
+  pdf.moveDown(0.75);
+
+  writeRow(pdf, 'Requested by', `${requester.fullName} (${requester.username})`);
+  writeRow(pdf, 'Unit', `${unitName}, ${requester.facility.name}`);
+  writeRow(pdf, 'Days', `${form.leaveStart} to ${form.leaveEnd}, both included`);
+  writeRow(pdf, 'Sent', `${sent.date} at ${sent.time}`);
+  writeRow(pdf, 'Reason', description, footerTop - pdf.y - 30);
+
+  rule(pdf, footerTop);
+  pdf.fontSize(8).fillColor(inks.soft);
+  pdf.text(
+    "Approved only by the approver's mobile signature over this file.",
+    margin,
+    footerTop + 10,
+  );
+  pdf.text(`Request ${id}`);
+  pdf.end();
+  return buffer(pdf);
+}
