@@ -13,7 +13,7 @@ import { storePhoto } from './photo.ts';
 import { toMedia } from './record.ts';
 import { removeFiles, type Content } from './stored-files.ts';
 import { media } from './tables.ts';
-import { judgeVideo } from './video.ts';
+import { storeVideo } from './video.ts';
 
 const kindOfType: Record<string, MediaKind> = {
   'image/jpeg': 'photo',
@@ -42,9 +42,7 @@ async function store(
   }
   orRefuse(checkMediaSize(kind, sizeBytes));
   if (kind === 'photo') return storePhoto(files, path, name);
-  const measures = await judgeVideo(path);
-  await files.keep(path, name);
-  return { kind, contentType, sizeBytes, ...measures };
+  return { kind, contentType, sizeBytes, ...(await storeVideo(files, path, name)) };
 }
 
 async function sentBefore(
