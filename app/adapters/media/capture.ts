@@ -30,7 +30,6 @@ const problems: Record<string, PickProblem> = {
 async function open({ from, kind, most }: PickRequest): Promise<{ path: string }[]> {
   const options = pickerOptions[kind];
   if (from === 'camera') return [await Picker.openCamera(options)];
-  // Android's picker throws when it is asked for several with a limit of one.
   if (most === 1) return [await Picker.openPicker(options)];
   return Picker.openPicker({ ...options, multiple: true, maxFiles: most });
 }

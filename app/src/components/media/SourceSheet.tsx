@@ -28,7 +28,7 @@ export function SourceSheet({
 }): ReactElement {
   const { t } = useTranslation('media');
   const hints = {
-    photo: t('sources.photosLeft', { count: maxPhotos - photos }),
+    photo: t(photos > 0 ? 'sources.photosLeft' : 'sources.photos', { count: maxPhotos - photos }),
     video:
       photos > 0 ? t('sources.removePhotos') : t('sources.videoLength', { seconds: maxVideoS }),
   };

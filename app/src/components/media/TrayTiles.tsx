@@ -134,14 +134,15 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'none',
   },
   add: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.edge },
+  // It overhangs the tile, so that a tap on the middle of a small one opens it and removes nothing.
   corner: {
     position: 'absolute',
-    top: -space.sm,
-    right: -space.sm,
+    top: -space.lg,
+    right: -space.lg,
     width: size.target,
     height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
+    padding: space.xs,
+    justifyContent: 'flex-end',
   },
   cross: { width: 20, height: 20 },
 }));
