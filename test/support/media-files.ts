@@ -21,18 +21,33 @@ interface ClipOptions {
   tags?: MetadataTags;
 }
 
-/** A clip that plays: the demo clip's first frame, once a second. Its index comes first. */
+async function h264Frame() {
+  const demo = new Input({ source: new BlobSource(demoFile('dripping-pipe.mp4')), formats: [MP4] });
+  const track = await demo.getPrimaryVideoTrack();
+  const { data } = await new EncodedPacketSink(track).getFirstPacket();
+  return { codec: 'avc' as const, data, decoderConfig: await track.getDecoderConfig() };
+}
+
+/** A WebP picture is a VP8 frame behind a header of 20 bytes. */
+async function vp8Frame() {
+  const data = (await plainPicture(960, 540).webp().toBuffer()).subarray(20);
+  return {
+    codec: 'vp8' as const,
+    data,
+    decoderConfig: { codec: 'vp8', codedWidth: 960, codedHeight: 540 },
+  };
+}
+
+/** A clip that plays, with one frame a second. By default an MP4 whose index comes first. */
 export async function clipOf(
   seconds: number,
   { format = new Mp4OutputFormat({ fastStart: 'in-memory' }), tags = {} }: ClipOptions = {},
 ) {
-  const demo = new Input({ source: new BlobSource(demoFile('dripping-pipe.mp4')), formats: [MP4] });
-  const track = await demo.getPrimaryVideoTrack();
-  const { data } = await new EncodedPacketSink(track).getFirstPacket();
-  const decoderConfig = await track.getDecoderConfig();
-
+  const { codec, data, decoderConfig } = await (format.mimeType === 'video/webm'
+    ? vp8Frame()
+    : h264Frame());
   const output = new Output({ format, target: new BufferTarget() });
-  const frames = new EncodedVideoPacketSource('avc');
+  const frames = new EncodedVideoPacketSource(codec);
   output.addVideoTrack(frames);
   output.setMetadataTags(tags);
   await output.start();
