@@ -9,6 +9,7 @@ import { SiteMap } from './map/SiteMap';
 import { media } from './media';
 import { createNetworkService } from './network';
 import { DateTimePicker } from './picker/DateTimePicker';
+import { pdf } from './pdf';
 import { createPositionService } from './position';
 import { createStorage } from './storage';
 import { createVault } from './vault';
@@ -25,6 +26,7 @@ export function createServices(): Services {
     device,
     media,
     network,
+    pdf,
     position: createPositionService(),
     push: createPullChannel({ api, device, network, storage, platform: Platform.OS }),
     SiteMap,

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import approvals from './en/approvals.json';
 import attendance from './en/attendance.json';
 import auth from './en/auth.json';
 import common from './en/common.json';
@@ -12,6 +13,7 @@ import shifts from './en/shifts.json';
 import workOrders from './en/work-orders.json';
 
 const en = {
+  approvals,
   attendance,
   auth,
   common,

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { DocumentScreen } from '../screens/approvals/DocumentScreen';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ProfileScreen } from '../screens/auth/ProfileScreen';
@@ -28,8 +30,10 @@ export function Screens(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Approvals" component={ApprovalsScreen} />
       <Stack.Screen name="Attendance" component={AttendanceScreen} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />

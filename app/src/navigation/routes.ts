@@ -7,8 +7,10 @@ export type TabParams = {
 };
 
 export type StackParams = {
+  Approvals: undefined;
   Attendance: undefined;
   NewOrder: undefined;
+  Document: { id: string };
   NewPassword: undefined;
   Notifications: undefined;
   Profile: undefined;

@@ -4,6 +4,7 @@ import type { DateTimePickerProps } from './date-time-picker';
 import type { BuildInfo, DeviceService } from './device';
 import type { MediaServices } from './media';
 import type { NetworkService } from './network';
+import type { PdfService } from './pdf';
 import type { PositionService } from './position';
 import type { PushChannel } from './push';
 import type { SiteMapProps } from './site-map';
@@ -18,6 +19,7 @@ export interface Services {
   device: DeviceService;
   media: MediaServices;
   network: NetworkService;
+  pdf: PdfService;
   position: PositionService;
   push: PushChannel;
   SiteMap: ComponentType<SiteMapProps>;

@@ -1,5 +1,5 @@
 import { refuse, type Ruling } from '../refusal.ts';
-import type { DocumentStatus } from './contract.ts';
+import type { DocumentStatus, SignatureRecord } from './contract.ts';
 
 interface Decidable {
   status: DocumentStatus;
@@ -40,4 +40,9 @@ export function unsignedApprovers({
   signedIds,
 }: Pick<Decidable, 'approverIds' | 'signedIds'>): string[] {
   return approverIds.filter((id) => !signedIds.includes(id));
+}
+
+/** Only the Reject button rejects. A cancel on the handset has the same result, and ends an attempt. */
+export function isRejection({ result, txn }: SignatureRecord): boolean {
+  return result === 'rejected' && txn === null;
 }

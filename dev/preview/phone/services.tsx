@@ -5,6 +5,7 @@ import type { Handset } from '../stand-ins/conditions';
 import { standInDevice, type Memory } from '../stand-ins/device';
 import { chosenChannel, withPullsApart } from './channels';
 import { browserMedia } from './media';
+import { browserPdf } from './pdf';
 import { overRadio } from './radio';
 
 /** Only the device is stood in for: the HTTP client and the server are the real ones. */
@@ -16,6 +17,7 @@ export function previewServices(handset: Handset, memory: Memory): Services {
     api,
     push: chosenChannel(handset, { ...standIns, api, platform: 'web' }),
     media: browserMedia(handset),
+    pdf: browserPdf(handset),
     SiteMap: (map) => <TileMap {...map} tileRoot="/tiles" />,
   };
 }

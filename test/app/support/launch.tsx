@@ -5,6 +5,7 @@ import { createHandset, type Conditions } from '../../../dev/preview/stand-ins/c
 import { standInDevice } from '../../../dev/preview/stand-ins/device';
 import { createFakeApi } from '../../fake-api/fake-api';
 import { standInMedia } from './media';
+import { standInPdf } from './pdf';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T04:56:00Z') }));
 
@@ -42,6 +43,7 @@ export function testPhone(conditions: Partial<Conditions> = {}) {
     api: fake.client,
     push: fake.notifications.push,
     media: media.services,
+    pdf: standInPdf(),
     SiteMap: () => null,
   };
   let running;
