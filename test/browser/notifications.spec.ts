@@ -21,7 +21,8 @@ test('a banner shows over an open sheet, which keeps its own order and what was 
   await mouse.down();
   await mouse.move(190, 30, { steps: 5 });
   await mouse.up();
-  await expect(phone.text('To swipe away')).toBeHidden();
+  // Sooner than it would leave by itself.
+  await expect(phone.text('To swipe away')).toBeHidden({ timeout: 4000 });
 
   await addOrder('assigned', { title: 'Broken door' });
   await phone.button(/^New task for you\. .*Broken door/).click();

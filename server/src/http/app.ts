@@ -1,4 +1,4 @@
-import type { Area } from '@sitehand/core';
+import { contract, type Area } from '@sitehand/core';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -20,8 +20,15 @@ export function createApp(parts: Parts, routes: Routes<Area>, trustProxy: TrustP
     res.setHeader('Cache-Control', 'no-store').setHeader('Date', parts.clock.now().toUTCString());
     res.on('finish', () => {
       const ms = Math.round(performance.now() - started);
+      // Every phone renews its pull all day, which would bury each other line.
+      const routine = req.path === contract.pullNotifications.path && res.statusCode === 200;
       // The path alone: a query, header or body may hold a search, a token or a position.
-      parts.log.info({ method: req.method, path: req.path, status: res.statusCode, ms });
+      parts.log[routine ? 'debug' : 'info']({
+        method: req.method,
+        path: req.path,
+        status: res.statusCode,
+        ms,
+      });
     });
     next();
   });

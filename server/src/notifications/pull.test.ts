@@ -34,8 +34,9 @@ describe('a pull', () => {
     }
   });
 
-  test('answers empty when its wait is over', async () => {
+  test('answers empty when its wait is over, and leaves no line in the log', async () => {
     expect(await (await phone()).pull(0, 0.05)).toEqual({ items: [], cursor: 0, more: false });
+    expect(world.logLines.join()).not.toContain('"/push/pull","status":200');
   });
 
   test('gives a backlog oldest first, a hundred at a time', async () => {
