@@ -23,7 +23,7 @@ export const entriesOf = Object.entries as <Key extends string, Value>(
   record: Record<Key, Value>,
 ) => [Key, Value][];
 
-function idsFor<Key extends string>(record: Record<Key, unknown>): Record<Key, string> {
+export function idsFor<Key extends string>(record: Record<Key, unknown>): Record<Key, string> {
   return Object.fromEntries(Object.keys(record).map((key) => [key, randomUUID()])) as Record<
     Key,
     string

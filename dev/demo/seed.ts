@@ -10,12 +10,14 @@ import { attendanceScenes } from './attendance.ts';
 import { entriesOf, seedDirectory } from './directory.ts';
 import type { Demo, Scene } from './scene.ts';
 import { shiftScenes } from './shifts.ts';
+import { stockScenes } from './stock.ts';
 import { workOrderScenes } from './work-orders.ts';
 
 const areas: ((demo: Demo) => Scene[] | Promise<Scene[]>)[] = [
   // Each area's history, which is played through the real API.
   approvalScenes,
   attendanceScenes,
+  stockScenes,
   workOrderScenes,
   shiftScenes,
 ];

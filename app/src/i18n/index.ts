@@ -10,6 +10,7 @@ import map from './en/map.json';
 import media from './en/media.json';
 import notifications from './en/notifications.json';
 import shifts from './en/shifts.json';
+import stock from './en/stock.json';
 import workOrders from './en/work-orders.json';
 
 const en = {
@@ -23,6 +24,7 @@ const en = {
   media,
   notifications,
   shifts,
+  stock,
   workOrders,
 };
 

@@ -8,6 +8,11 @@ import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ProfileScreen } from '../screens/auth/ProfileScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { CriticalStockScreen } from '../screens/stock/CriticalStockScreen';
+import { StockInquiryScreen } from '../screens/stock/inquiry/StockInquiryScreen';
+import { NewSlipScreen, SlipScreen } from '../screens/stock/slip/SlipScreens';
+import { SlipsScreen } from '../screens/stock/SlipsScreen';
+import { WarehouseScreen } from '../screens/stock/WarehouseScreen';
 import { NewOrderScreen } from '../screens/work-orders/NewOrderScreen';
 import { OrderScreen } from '../screens/work-orders/OrderScreen';
 import { WorkScreen } from '../screens/work-orders/WorkScreen';
@@ -32,11 +37,17 @@ export function Screens(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Approvals" component={ApprovalsScreen} />
       <Stack.Screen name="Attendance" component={AttendanceScreen} />
+      <Stack.Screen name="CriticalStock" component={CriticalStockScreen} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="Document" component={DocumentScreen} />
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+      <Stack.Screen name="NewSlip" component={NewSlipScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Slip" component={SlipScreen} />
+      <Stack.Screen name="Slips" component={SlipsScreen} />
+      <Stack.Screen name="StockInquiry" component={StockInquiryScreen} />
+      <Stack.Screen name="Warehouse" component={WarehouseScreen} />
       <Stack.Screen name="WorkOrder" component={OrderScreen} />
     </Stack.Navigator>
   );

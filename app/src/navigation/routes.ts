@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Product, SlipType } from '@sitehand/core';
 
 export type TabParams = {
   Home: undefined;
@@ -9,12 +10,18 @@ export type TabParams = {
 export type StackParams = {
   Approvals: undefined;
   Attendance: undefined;
-  NewOrder: undefined;
+  CriticalStock: { warehouseId?: string } | undefined;
   Document: { id: string };
+  NewOrder: undefined;
   NewPassword: undefined;
+  NewSlip: { type: SlipType; warehouseId: string; counterparty?: string; products?: Product[] };
   Notifications: undefined;
   Profile: undefined;
+  Slip: { id: string };
+  Slips: { warehouseId: string };
+  StockInquiry: { productId?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Warehouse: undefined;
   WorkOrder: { id: string };
 };
 

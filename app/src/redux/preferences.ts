@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export const themeChoices = ['system', 'light', 'dark'] as const;
 type ThemeChoice = (typeof themeChoices)[number];
 
-const initialState: { theme: ThemeChoice } = { theme: 'system' };
+const initialState: { theme: ThemeChoice; warehouseId?: string } = { theme: 'system' };
 
 export const preferences = createSlice({
   name: 'preferences',
@@ -12,7 +12,10 @@ export const preferences = createSlice({
     themeChosen(state, { payload }: PayloadAction<ThemeChoice>) {
       state.theme = payload;
     },
+    warehouseChosen(state, { payload }: PayloadAction<string>) {
+      state.warehouseId = payload;
+    },
   },
 });
 
-export const { themeChosen } = preferences.actions;
+export const { themeChosen, warehouseChosen } = preferences.actions;

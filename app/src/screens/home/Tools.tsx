@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Signature from 'lucide-react-native/icons/signature';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +35,14 @@ export function Tools(): ReactElement {
             glyph={Signature}
             tone="away"
             onPress={() => navigation.navigate('Approvals')}
+          />
+        )}
+        {me.roles.includes('warehouse') && (
+          <ToolTile
+            label={t('tools.warehouse')}
+            glyph={Warehouse}
+            tone="warn"
+            onPress={() => navigation.navigate('Warehouse')}
           />
         )}
       </Grid>

@@ -14,6 +14,10 @@ interface Target {
 
 /** For each kind of record that an alert can be about. */
 export const targets: Partial<Record<Notice['targetType'], Target>> = {
+  product: {
+    screen: (productId) => ({ name: 'StockInquiry', params: { productId } }),
+    areas: ['stock'],
+  },
   document: { screen: (id) => ({ name: 'Document', params: { id } }), areas: ['approvals'] },
   work_order: { screen: (id) => ({ name: 'WorkOrder', params: { id } }), areas: ['workOrders'] },
 };

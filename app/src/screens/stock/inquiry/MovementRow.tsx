@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StockMovement } from '@sitehand/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, IconDisc, ListRow, Typography } from '../../../components';
+import { useFacilityTime } from '../../../hooks';
+import { slipLooks, slipTitle } from '../slip-looks';
+import { useQuantities } from '../useQuantities';
+
+interface MovementRowProps {
+  movement: StockMovement;
+  /** A slip is only for its own warehouse's keepers to read. */
+  opensSlip: boolean;
+}
+
+export function MovementRow({ movement, opensSlip }: MovementRowProps): ReactElement {
+  const { t } = useTranslation('stock');
+  const navigation = useNavigation();
+  const clock = useFacilityTime();
+  const { number } = useQuantities();
+  const { slipId, slipType, slipNumber, warehouseName, delta, balanceAfter, at } = movement;
+  const adds = !delta.startsWith('-');
+  return (
+    <ListRow
+      dense
+      leading={<IconDisc {...slipLooks[slipType]} />}
+      title={slipTitle(slipType, slipNumber)}
+      subtitle={`${warehouseName} · ${clock.daysAgo(at) === 0 ? clock.dayAndTime(at) : clock.day(at)}`}
+      trailing={
+        <Column>
+          <Typography weight="bold" align="right" color={adds ? 'good' : 'ink'}>
+            {adds ? `+${number(delta)}` : number(delta)}
+          </Typography>
+          <Typography variant="caption" align="right" color="soft">
+            {t('inquiry.balance', { qty: number(balanceAfter) })}
+          </Typography>
+        </Column>
+      }
+      onPress={opensSlip ? () => navigation.navigate('Slip', { id: slipId }) : undefined}
+    />
+  );
+}
