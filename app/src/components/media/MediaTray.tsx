@@ -7,6 +7,7 @@ import { Column, flexible, Grid, Row } from '../basics/Layout';
 import { Typography } from '../basics/Typography';
 import { Button } from '../controls/Button';
 import { FieldError } from '../controls/FormField';
+import { LeaveGuard } from '../sheets/LeaveGuard';
 import type { DraftFile } from './draft-files';
 import { MediaTile } from './MediaTile';
 import { MediaViewer } from './MediaViewer';
@@ -106,6 +107,7 @@ export function MediaTray({
       {problem?.openSettings && (
         <Button small variant="outline" label={t('openSettings')} onPress={problem.openSettings} />
       )}
+      {preparing && <LeaveGuard when wording={t('leave', { returnObjects: true })} />}
       <SourceSheet picker={picker} photos={files.length} />
       <MediaViewer items={files} index={opened} onShow={setOpened} />
     </Column>
