@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { Read } from '../../hooks';
 import { space } from '../../themes';
 import { Column } from '../basics/Layout';
@@ -36,16 +36,19 @@ export function PageList<Item>({
 }: PageListProps<Item>): ReactElement {
   return (
     <FlatList
-      {...useScrolling(read, gap)}
+      {...useScrolling(read, 0)}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      // Padding, not the container's gap: when its window ends between two items, a list draws them all.
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+      )}
       initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={5}
       onEndReached={read.loadMore}
       ListHeaderComponent={
-        <Column gap="md" style={!!header && styles.header}>
+        <Column gap="md" style={{ paddingBottom: header ? gap + space.xs : gap }}>
           <OfflineBanner read={read} />
           {header}
         </Column>
@@ -59,5 +62,3 @@ export function PageList<Item>({
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: space.xs } });
