@@ -28,7 +28,6 @@ const hourMs = 60 * 60 * 1000;
 
 /** The one place where areas meet: what one must do inside another's transaction is handed in here. */
 export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
-  const withLeave = { ...parts, readLeave: leaveBetween };
   const withLeaveForms = { ...parts, onDecided: followLeaveForm };
   return {
     ...approvalRoutes(withLeaveForms),
@@ -36,11 +35,11 @@ export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {
     ...authRoutes(parts),
     ...directoryRoutes(parts),
     ...healthRoutes(parts),
-    ...homeRoutes(withLeave),
+    ...homeRoutes(parts),
     ...mediaRoutes(parts, (actor, owner) => mayReadMediaOf(parts.db, actor, owner)),
     ...notificationRoutes(parts, room),
     ...requestRoutes(withLeaveForms),
-    ...shiftRoutes(withLeave),
+    ...shiftRoutes({ ...parts, readLeave: leaveBetween }),
     ...stockRoutes(parts),
     ...workOrderRoutes(parts, followOrder),
   };

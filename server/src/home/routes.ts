@@ -2,16 +2,16 @@ import { preparePendingApprovals } from '../approvals/lists.ts';
 import { lastRecordOf } from '../attendance/history.ts';
 import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
+import { isOnApprovedLeave } from '../requests/leave-between.ts';
 import { prepareOpenRequests } from '../requests/list.ts';
 import { prepareCurrentShift } from '../shifts/current-shift.ts';
-import type { ShiftParts } from '../shifts/parts.ts';
 import { prepareCriticalCount } from '../stock/critical.ts';
 import { prepareOrdersOnHome } from '../work-orders/home.ts';
 
-export function homeRoutes(parts: Parts & ShiftParts): Routes<'home'> {
+export function homeRoutes(parts: Parts): Routes<'home'> {
   const { db } = parts;
   const pendingApprovalsOf = preparePendingApprovals(db);
-  const currentShift = prepareCurrentShift(parts);
+  const currentShift = prepareCurrentShift(parts, isOnApprovedLeave);
   const ordersOnHome = prepareOrdersOnHome(db);
   const openRequestsOf = prepareOpenRequests(db);
   const criticalCount = prepareCriticalCount(db);

@@ -1,5 +1,5 @@
 import type { DateRange, ShiftLeave } from '@sitehand/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../db/database.ts';
 import { users } from '../directory/tables.ts';
 import { isStandingLeave, leaveDates, requests } from './tables.ts';
@@ -10,27 +10,29 @@ export function leaveBetween(
   userIds: string[],
   { first, last }: DateRange,
 ): Promise<(ShiftLeave & { userId: string })[]> {
-  return (
-    db
-      .select({
-        ...leaveDates,
-        requestId: requests.id,
-        userId: requests.requesterId,
-        status: sql<ShiftLeave['status']>`${requests.status}`,
-        approverName: users.fullName,
-      })
-      .from(requests)
-      .innerJoin(users, eq(users.id, requests.approverId))
-      .where(
-        and(
-          sql`${requests.requesterId} = any(${sql.param(userIds)})`,
-          isStandingLeave,
-          sql`leave_start <= ${last} and leave_end >= ${first}`,
-        ),
-      )
-      .orderBy(requests.leaveStart)
-      // Home asks this for everyone, so the database keeps its plan.
-      .prepare('leave_between')
-      .execute()
-  );
+  return db
+    .select({
+      ...leaveDates,
+      requestId: requests.id,
+      userId: requests.requesterId,
+      status: sql<ShiftLeave['status']>`${requests.status}`,
+      approverName: users.fullName,
+    })
+    .from(requests)
+    .innerJoin(users, eq(users.id, requests.approverId))
+    .where(
+      and(
+        sql`${requests.requesterId} = any(${sql.param(userIds)})`,
+        isStandingLeave,
+        sql`leave_start <= ${last} and leave_end >= ${first}`,
+      ),
+    )
+    .orderBy(requests.leaveStart);
+}
+
+/** A condition, so that Home can ask it without a query of its own. */
+export function isOnApprovedLeave(userId: SQLWrapper, date: SQLWrapper): SQL<boolean> {
+  return sql`exists (select from requests
+                     where requester_id = ${userId} and ${isStandingLeave} and status = 'approved'
+                       and ${date} between leave_start and leave_end)`;
 }

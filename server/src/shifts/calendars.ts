@@ -27,8 +27,7 @@ export type Calendar = Map<string, CalendarEntry>;
 export type Calendars = (userId: string) => Calendar;
 
 const { userId, date, kind, start, end, typed, startsAt, endsAt } = shiftDays;
-/** Takes a join to the user who transferred the day. */
-export const storedDay = {
+const storedDay = {
   ...{ userId, date, kind, start, end, typed, startsAt, endsAt },
   transferredBy: users.fullName,
 };
@@ -55,7 +54,7 @@ function finalEntryOf(final: ReviewDay): CalendarEntry {
   };
 }
 
-export function calendarsOf(entries: CalendarEntry[]): Calendars {
+function calendarsOf(entries: CalendarEntry[]): Calendars {
   const calendars = new Map<string, Calendar>();
   function calendarOf(userId: string): Calendar {
     const calendar = calendars.get(userId) ?? new Map<string, CalendarEntry>();

@@ -1,36 +1,39 @@
-import { addDays, currentShiftAmong, type CurrentShift } from '@sitehand/core';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { addDays, currentShiftAmong, type CurrentShift, type PlanEntry } from '@sitehand/core';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import { users } from '../directory/tables.ts';
-import { calendarsOf, entryOf, layLeaveOver, storedDay } from './calendars.ts';
-import type { ShiftParts } from './parts.ts';
+import type { Parts } from '../parts.ts';
+import { entryOf } from './calendars.ts';
 import { shiftDays } from './tables.ts';
 import { wallClockOf } from './wall-clock.ts';
 
 /** Home's shift: the one under way, which may be last night's, or else today's. */
-export function prepareCurrentShift({
-  db,
-  clock,
-  readLeave,
-}: ShiftParts): (actor: Actor) => Promise<CurrentShift | null> {
+export function prepareCurrentShift(
+  { db, clock }: Parts,
+  isOnLeave: (userId: SQLWrapper, date: SQLWrapper) => SQL<boolean>,
+): (actor: Actor) => Promise<CurrentShift | null> {
+  const [person, recent] = [sql.placeholder('userId'), sql<string>`recent.date`];
+  const dates = sql`values (${sql.placeholder('yesterday')}::date), (${sql.placeholder('today')})`;
   const query = db
-    .select(storedDay)
-    .from(shiftDays)
+    .select({
+      date: recent,
+      approvedLeave: isOnLeave(person, recent),
+      row: shiftDays,
+      transferredBy: users.fullName,
+    })
+    .from(sql`(${dates}) as recent (date)`)
+    .leftJoin(shiftDays, and(eq(shiftDays.userId, person), eq(shiftDays.date, recent)))
     .leftJoin(users, eq(users.id, shiftDays.transferredBy))
-    .where(
-      and(
-        eq(shiftDays.userId, sql.placeholder('id')),
-        between(shiftDays.date, sql.placeholder('first'), sql.placeholder('last')),
-      ),
-    )
     .prepare('current_shift');
 
-  return async ({ id, facility }) => {
+  return async ({ id: userId, facility }) => {
     const [now, wall] = [clock.now().getTime(), wallClockOf(facility.timeZone)];
     const today = wall.readingAt(now).date;
-    const range = { first: addDays(today, -1), last: today };
-    const calendarOf = calendarsOf((await query.execute({ id, ...range })).map(entryOf));
-    layLeaveOver(calendarOf, await readLeave(db, [id], range), range);
-    return currentShiftAmong([...calendarOf(id).values()], now, wall);
+    const days = await query.execute({ userId, today, yesterday: addDays(today, -1) });
+    const entries = days.flatMap(({ date, approvedLeave, row, transferredBy }): PlanEntry[] => {
+      if (row) return [{ ...entryOf({ ...row, transferredBy }), approvedLeave }];
+      return approvedLeave ? [{ userId, date, typed: null, approvedLeave }] : [];
+    });
+    return currentShiftAmong(entries, now, wall);
   };
 }
