@@ -16,6 +16,9 @@ import { WarehouseScreen } from '../screens/stock/WarehouseScreen';
 import { NewOrderScreen } from '../screens/work-orders/NewOrderScreen';
 import { OrderScreen } from '../screens/work-orders/OrderScreen';
 import { WorkScreen } from '../screens/work-orders/WorkScreen';
+import { MyShiftsScreen } from '../screens/shifts/mine/MyShiftsScreen';
+import { PlanShiftsScreen } from '../screens/shifts/plan/PlanShiftsScreen';
+import { ReviewPlanScreen } from '../screens/shifts/review/ReviewPlanScreen';
 import type { StackParams, TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -27,6 +30,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Work" component={WorkScreen} />
+      <Tab.Screen name="Shifts" component={MyShiftsScreen} />
     </Tab.Navigator>
   );
 }
@@ -43,7 +47,9 @@ export function Screens(): ReactElement {
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       <Stack.Screen name="NewSlip" component={NewSlipScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="PlanShifts" component={PlanShiftsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="ReviewPlan" component={ReviewPlanScreen} />
       <Stack.Screen name="Slip" component={SlipScreen} />
       <Stack.Screen name="Slips" component={SlipsScreen} />
       <Stack.Screen name="StockInquiry" component={StockInquiryScreen} />

@@ -5,6 +5,7 @@ import type { Product, SlipType } from '@sitehand/core';
 export type TabParams = {
   Home: undefined;
   Work: undefined;
+  Shifts: undefined;
 };
 
 export type StackParams = {
@@ -16,7 +17,9 @@ export type StackParams = {
   NewPassword: undefined;
   NewSlip: { type: SlipType; warehouseId: string; counterparty?: string; products?: Product[] };
   Notifications: undefined;
+  PlanShifts: { unitId: string; month: string } | undefined;
   Profile: undefined;
+  ReviewPlan: undefined;
   Slip: { id: string };
   Slips: { warehouseId: string };
   StockInquiry: { productId?: string } | undefined;

@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Signature from 'lucide-react-native/icons/signature';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -14,6 +17,7 @@ export function Tools(): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
   const { data: home } = useRead('getHome', {});
+  const isManager = me.managedUnits.length > 0;
   return (
     <Section title={t('tools.title')} aside={me.unit.name}>
       <Grid columns={useLargeText() ? 2 : 4}>
@@ -29,6 +33,12 @@ export function Tools(): ReactElement {
           tone="info"
           onPress={() => navigation.navigate('Tabs', { screen: 'Work' })}
         />
+        <ToolTile
+          label={t('tools.myShifts')}
+          glyph={CalendarDays}
+          tone="away"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Shifts' })}
+        />
         {(me.roles.includes('approver') || typeof home?.pendingApprovals === 'number') && (
           <ToolTile
             label={t('tools.approvals')}
@@ -43,6 +53,22 @@ export function Tools(): ReactElement {
             glyph={Warehouse}
             tone="warn"
             onPress={() => navigation.navigate('Warehouse')}
+          />
+        )}
+        {isManager && (
+          <ToolTile
+            label={t('tools.planShifts')}
+            glyph={CalendarPlus}
+            tone="info"
+            onPress={() => navigation.navigate('PlanShifts')}
+          />
+        )}
+        {isManager && (
+          <ToolTile
+            label={t('tools.reviewPlan')}
+            glyph={CalendarCheck}
+            tone="good"
+            onPress={() => navigation.navigate('ReviewPlan')}
           />
         )}
       </Grid>

@@ -1,0 +1,69 @@
+import type { TypedDay } from '@sitehand/core';
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { radius, size, space, tones, usePalette, type ColorName } from '../../themes';
+import { toneOf } from './day-text';
+
+export interface CellLook {
+  text: ColorName;
+  fill: ColorName;
+  border?: ColorName;
+}
+
+export function lookOf(day: TypedDay | undefined): CellLook {
+  if (!day) return { text: 'soft', fill: 'canvas', border: 'line' };
+  return day.kind === 'off' ? { text: 'soft', fill: 'card' } : tones[toneOf(day)];
+}
+
+interface DayCellProps extends PressableProps {
+  look: CellLook;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A day in a grid. Not a Tappable, whose animation is too costly to draw hundreds of times. */
+export function DayCell({ look, style, ...pressable }: DayCellProps): ReactElement {
+  const colors = usePalette();
+  const { fill, border = fill } = look;
+  const painted = { backgroundColor: colors[fill], borderColor: colors[border] };
+  return (
+    <Pressable
+      role="button"
+      hitSlop={2}
+      style={({ pressed }) => [styles.cell, painted, style, pressed && styles.pressed]}
+      {...pressable}
+    />
+  );
+}
+
+/** Seven cells share a row. With large text each takes a line of its own instead. */
+export const cellLayout = StyleSheet.create({
+  week: { flexDirection: 'row', gap: space.xs },
+  inWeek: { flex: 1, minWidth: 0 },
+  list: { gap: space.xs },
+  inList: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+});
+
+const styles = StyleSheet.create({
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: size.target,
+    borderRadius: radius.cell,
+    borderWidth: 1,
+  },
+  pressed: { opacity: 0.6 },
+});

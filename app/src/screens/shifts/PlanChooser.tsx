@@ -1,0 +1,57 @@
+import type { PlanHead } from '@sitehand/core';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, Grid, Select, StatusBadge } from '../../components';
+import { useFacilityTime, useLargeText, useMe } from '../../hooks';
+import { calendarDay } from '../../utils/facility-time';
+import { useCramped } from './useCramped';
+import type { PlanChoice } from './usePlanChoice';
+
+export function PlanChooser({ unit, month, months, planOf, choose }: PlanChoice): ReactElement {
+  const { t } = useTranslation('shifts');
+  const monthFormat = useCramped() ? 'MMM YYYY' : 'MMMM YYYY';
+  return (
+    <Grid columns={useLargeText() ? 1 : 2}>
+      <Select
+        variant="pill"
+        label={t('unit')}
+        choices={useMe().managedUnits.map(({ id, name }) => ({ value: id, label: name }))}
+        value={unit.id}
+        onChange={(unitId) => unitId !== unit.id && choose({ unitId, month })}
+      />
+      <Select
+        variant="pill"
+        label={t('month')}
+        choices={months.map((value) => ({
+          value,
+          label: calendarDay(value).format(monthFormat),
+          detail: t(`status.${planOf(value)?.status ?? 'none'}`),
+        }))}
+        value={month}
+        onChange={(other) => other !== month && choose({ unitId: unit.id, month: other })}
+      />
+    </Grid>
+  );
+}
+
+export function PlanStatus({ status }: Pick<PlanHead, 'status'>): ReactElement {
+  const label = useTranslation('shifts').t(`status.${status}`);
+  if (status === 'draft') return <StatusBadge label={label} tone="neutral" />;
+  return <StatusBadge label={label} tone="good" glyph={Lock} />;
+}
+
+export function LockedNotice({ plan }: { plan: PlanHead }): ReactElement | null {
+  const { t } = useTranslation('shifts');
+  const clock = useFacilityTime();
+  if (!plan.finalizedAt) return null;
+  const date = clock.local(plan.finalizedAt).format('D MMMM YYYY');
+  return (
+    <Callout
+      tone="good"
+      glyph={Lock}
+      title={t('locked.title')}
+      message={t('locked.message', { name: plan.finalizedByName, date })}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  addDays,
+  copiedInto,
+  maxPlanCells,
+  monthOf,
+  planDayOf,
+  typedUnder,
+  type DayEdit,
+  type Person,
+  type PlanDay,
+  type ShiftPlan,
+  type TypedDay,
+  type WallClock,
+} from '@sitehand/core';
+import { plannedText } from '../day-text';
+
+/** One person's unsaved cells by date. Null clears a day. */
+type PersonEdits = ReadonlyMap<string, TypedDay | null>;
+export type Edits = ReadonlyMap<string, PersonEdits | undefined>;
+
+/** A person's line in the grid. */
+export interface Line extends Person {
+  saved: Map<string, PlanDay>;
+  /** Dates in another unit's plan. */
+  taken: Set<string>;
+  /** The month whose days can be changed; none in a finalized plan. */
+  openMonth?: string;
+  edits?: PersonEdits;
+}
+
+export function linesOf(plan: ShiftPlan): Line[] {
+  const openMonth = plan.status === 'draft' ? plan.month : undefined;
+  const lines = new Map<string, Line>(
+    plan.people.map((person) => [
+      person.id,
+      { ...person, openMonth, saved: new Map(), taken: new Set() },
+    ]),
+  );
+  for (const day of plan.days.concat(plan.nearDays))
+    lines.get(day.userId)?.saved.set(day.date, day);
+  for (const day of plan.takenDays) lines.get(day.userId)?.taken.add(day.date);
+  return [...lines.values()];
+}
+
+export function isOpen(line: Line, date: string): boolean {
+  return monthOf(date) === line.openMonth && !line.taken.has(date);
+}
+
+/** A cell that was finalized or taken by another unit meanwhile can never be saved, so it goes. */
+export function withEdits(line: Line, all: Edits): Line {
+  const edits = all.get(line.id);
+  if (!edits) return line;
+  const open = [...edits].filter(([date]) => isOpen(line, date));
+  return { ...line, edits: open.length === edits.size ? edits : new Map(open) };
+}
+
+/** The day as it will be once saved. */
+export function dayOn(line: Line, date: string, wall: WallClock): PlanDay | undefined {
+  const saved = line.saved.get(date);
+  const typed = line.edits?.get(date);
+  if (typed === undefined) return saved;
+  const approvedLeave = saved?.approvedLeave;
+  if (!typed && !approvedLeave) return undefined;
+  return planDayOf({ userId: line.id, date, typed, approvedLeave }, wall);
+}
+
+function isSame(a?: TypedDay | null, b?: TypedDay | null): boolean {
+  return a?.kind === b?.kind && a?.start === b?.start && a?.end === b?.end;
+}
+
+/** A cell that is set back to what is saved is no change, so it cannot undo another manager's. */
+export function withCell(line: Line, date: string, typed: TypedDay | null): Line {
+  const saved = line.saved.get(date);
+  const edits = new Map(line.edits).set(date, typed);
+  if (saved?.source !== 'attendance' && isSame(typed, saved && typedUnder(saved)))
+    edits.delete(date);
+  return { ...line, edits };
+}
+
+/** The lines that Copy previous week changes. */
+export function withWeekCopied(lines: Line[], week: string[], wall: WallClock): Line[] {
+  const pairs = week.map((date) => ({ date, from: addDays(date, -7) }));
+  return lines.flatMap((line) => {
+    const copied = pairs.reduce((next, { date, from }) => {
+      const target = dayOn(line, date, wall);
+      const typed = isOpen(line, date) && copiedInto(target, dayOn(line, from, wall));
+      return typed && !isSame(typed, target) ? withCell(next, date, typed) : next;
+    }, line);
+    return copied === line ? [] : copied;
+  });
+}
+
+function cellsOf({ id: userId, edits = new Map() }: Line): DayEdit[] {
+  return Array.from(edits, ([date, typed]): DayEdit => {
+    const { kind = null, start, end } = typed ?? {};
+    return kind === 'shift'
+      ? { userId, date, kind, start: start!, end: end! }
+      : { userId, date, kind };
+  });
+}
+
+/** The changed cells, in saves that the server takes. Each person's stay together, for the overlap check. */
+export function savesOf(lines: Line[]): { lines: Line[]; days: DayEdit[] }[] {
+  const saves: ReturnType<typeof savesOf> = [];
+  for (const line of lines.filter(({ edits }) => edits?.size)) {
+    const days = cellsOf(line);
+    const last = saves[saves.length - 1];
+    if (!last || last.days.length + days.length > maxPlanCells) {
+      saves.push({ lines: [line], days });
+    } else {
+      last.lines.push(line);
+      last.days.push(...days);
+    }
+  }
+  return saves;
+}
+
+/** The shifts that the plan uses, as "08:00–16:00", the commonest first. */
+export function usualTimesOf(plan: ShiftPlan): string[] {
+  const uses = new Map<string, number>();
+  for (const day of plan.days.concat(plan.nearDays)) {
+    if (day.kind !== 'shift' || day.source !== 'manual') continue;
+    const times = plannedText(day);
+    uses.set(times, (uses.get(times) ?? 0) + 1);
+  }
+  return [...uses].sort(([, a], [, b]) => b - a).map(([times]) => times);
+}

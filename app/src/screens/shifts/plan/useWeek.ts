@@ -1,0 +1,36 @@
+import { weeksOfMonth } from '@sitehand/core';
+import { useMemo, useState } from 'react';
+import { useFacilityTime } from '../../../hooks';
+import { longDate } from '../day-text';
+
+export interface WeekDay {
+  date: string;
+  /** "Saturday 13 February" */
+  name: string;
+}
+
+export interface Week {
+  days: WeekDay[];
+  /** From 0. */
+  place: number;
+  count: number;
+  goTo: (place: number) => void;
+}
+
+/** The week of a month that the grid shows: at first today's, or else the month's first. */
+export function useWeek(month: string): Week {
+  const today = useFacilityTime().date();
+  const [chosen, choose] = useState<{ month: string; place: number }>();
+  const weeks = useMemo(
+    () => weeksOfMonth(month).map((dates) => dates.map((date) => ({ date, name: longDate(date) }))),
+    [month],
+  );
+  const todays = weeks.findIndex((days) => days.some(({ date }) => date === today));
+  const place = chosen?.month === month ? chosen.place : Math.max(0, todays);
+  return {
+    days: weeks[place]!,
+    place,
+    count: weeks.length,
+    goTo: (other) => choose({ month, place: other }),
+  };
+}
