@@ -4,7 +4,7 @@ import type { ApiClient } from '../../app/src/services/api.ts';
 import type { PushChannel, PushMessage } from '../../app/src/services/push.ts';
 import { overRadio } from '../../dev/preview/phone/radio.ts';
 import { createHandset } from '../../dev/preview/stand-ins/conditions.ts';
-import { standInDevice } from '../../dev/preview/stand-ins/device.ts';
+import { standInNetwork } from '../../dev/preview/stand-ins/network.ts';
 
 /** A phone with no screens: one of the app's own channels, on a make-believe handset. */
 export function channelPhone(
@@ -15,7 +15,16 @@ export function channelPhone(
   const handset = createHandset({}, async () => '');
   const memory = new Map<string, string>();
   const api = overRadio(client, handset);
-  const parts = { ...standInDevice(handset, memory), api, platform: 'android' };
+  const parts = {
+    api,
+    device: { newId: () => crypto.randomUUID(), watchForeground: () => () => {} },
+    network: standInNetwork(handset),
+    platform: 'android',
+    storage: {
+      getItem: async (key) => memory.get(key) ?? null,
+      setItem: async (key, value) => void memory.set(key, value),
+    },
+  };
   const messages: PushMessage[] = [];
 
   const phone = {

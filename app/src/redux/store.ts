@@ -42,7 +42,7 @@ export type State = StateFromReducersMapObject<typeof slices>;
 export type Dispatch = ThunkDispatch<State, Services, UnknownAction>;
 export type Thunk<Result> = ThunkAction<Result, State, Services, UnknownAction>;
 
-export function createStore(services: Services): { store: Store; persistor: Persistor } {
+export function createStore(services: Services): { store: Store<State>; persistor: Persistor } {
   const reducers = Object.entries(slices).map(([key, reducer]): [string, Reducer] => {
     const fields = stored[key as keyof State];
     // No timeout: after one, redux-persist would write empty slices over what is stored.
@@ -70,5 +70,5 @@ export function createStore(services: Services): { store: Store; persistor: Pers
         serializableCheck: false,
       }).concat(listener.middleware, reads.middleware),
   });
-  return { store, persistor: persistStore(store) };
+  return { store: store as Store as Store<State>, persistor: persistStore(store) };
 }
