@@ -70,3 +70,36 @@ test('the longest description is stored and found, also as one unbroken word', a
   await crew.addOrder('open', { title: '🔧', description: '한'.repeat(5000) });
   expect(await titlesOf(crew.supervisor, { q: '한한' })).toEqual(['🔧']);
 });
+
+test('a search through long history gives every match once, newest first, for whoever asks', async () => {
+  const above = await addCrew(world);
+  const below = await addCrew(world, { parentId: above.unit.id });
+  const rows = await world.sql(
+    `insert into work_orders (title, description, words, category_id, facility_id, unit_id,
+                              assignee_id, status, closing_note, created_at, updated_at)
+     select n, '', concat('any', case when n % 7 = 0 then ' often' end, case when n % 211 = 0 then ' seldom' end)::tsvector,
+            $1, $2, ($3::uuid[])[1 + sign(n % 5)], ($4::uuid[])[1 + sign(n % 5)], 'closed', 'Fixed', now(), now()
+     from generate_series(1, 2500) as n
+     returning title, words::text, unit_id`,
+    [
+      above.category.id,
+      world.facility.id,
+      [above.unit.id, below.unit.id],
+      [above.supervisor.id, below.worker.id],
+    ],
+  );
+
+  for (const person of [above.supervisor, below.supervisor, below.worker]) {
+    const visible = rows.filter(
+      (row) => person === above.supervisor || row.unit_id === below.unit.id,
+    );
+    for (const q of ['oft', 'seldom', 'often seldom', 'never']) {
+      const expected = visible.filter((row) =>
+        q.split(' ').every((word) => row.words.includes(word)),
+      );
+      expect(await titlesOf(person, { status: 'closed', q, limit: 100 })).toEqual(
+        expected.map(({ title }) => title).reverse(),
+      );
+    }
+  }
+});

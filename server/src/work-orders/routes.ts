@@ -8,7 +8,7 @@ import { takeStep, type AfterOrderStep } from './steps.ts';
 export function workOrderRoutes(parts: Parts, afterStep: AfterOrderStep): Routes<'workOrders'> {
   const take = takeStep.bind(null, parts, afterStep);
   return {
-    listOrders: ({ actor, input }) => listOrders(parts.db, actor.id, input),
+    listOrders: ({ actor, input }) => listOrders(parts.db, actor, input),
     createOrder: ({ actor, input }) => createOrder(parts, actor, input),
     getOrder: ({ actor, input }) => readOrder(parts.db, actor.id, input.id),
     assignOrder: ({ actor, input }) => take(actor, { ...input, action: 'assigned' }),

@@ -14,9 +14,10 @@ export function searchable(text: string): SQL {
 
 /** A condition: the order has this number, or a word that begins with each of the query's. */
 export function matches(query: string): SQL | undefined {
-  const prefixes = wordsOf(query).map((word) => `'${word}':*`);
-  if (prefixes.length === 0) return sql`false`;
   const number = orderNumberIn(query);
+  const text = number === undefined ? query : query.replace(/\D/g, '');
+  const prefixes = wordsOf(text).map((word) => `'${word}':*`);
+  if (prefixes.length === 0) return sql`false`;
   return or(
     sql`${workOrders.words} @@ ${prefixes.join(' & ')}::tsquery`,
     number === undefined ? undefined : eq(workOrders.seq, number),

@@ -1,0 +1,54 @@
+import { inArray, sql, type SQL } from 'drizzle-orm';
+import { workOrders } from './tables.ts';
+
+// These queries give the `seq` of a page's orders. Each is written so that only the index meant
+// for it can serve it: on a wrong guess at how rare a match is, the planner reads all history.
+
+/** A person's own orders and their units', as far as they pass the filter. */
+interface Scope {
+  personId: string;
+  unitIds: string[];
+  filter: SQL | undefined;
+}
+
+/** About how many of the newest orders a search reads before it turns to the word index. */
+const recentCount = { own: 200, managed: 1000 };
+
+/** The same range of the person's own orders and of each unit's, counted from the newest. */
+function walk({ personId, unitIds, filter }: Scope, range: SQL): SQL {
+  const ordersOf = (owner: SQL, id: SQL | string): SQL => sql`(
+    select seq from work_orders where ${owner} between ${id} and ${id} and ${filter}
+    order by ${owner} desc, seq desc ${range})`;
+  return sql`
+    ${ordersOf(sql`assignee_id`, personId)}
+    union
+    select seq from unnest(${sql.param(unitIds)}::uuid[]) as managed,
+      lateral ${ordersOf(sql`unit_id`, sql`managed`)} as of_unit`;
+}
+
+export function newest(scope: Scope, count: number): SQL {
+  return sql`${walk(scope, sql`limit ${count}`)} order by seq desc limit ${count}`;
+}
+
+/** A common word fills the page from recent orders, and a rare one is cheap in the word index. */
+export function newestMatching(scope: Scope, match: SQL | undefined, count: number): SQL {
+  const { personId, unitIds, filter } = scope;
+  const depth = unitIds.length ? Math.ceil(recentCount.managed / unitIds.length) : recentCount.own;
+  return sql`
+    with horizon as (
+      select coalesce(max(seq), 0) from (${walk(scope, sql`offset ${depth} limit 1`)}) as unread
+    ), recent as (
+      select seq from (${walk(scope, sql`limit ${depth}`)}) as read
+      where seq > (table horizon)
+    ), found as (
+      select seq from work_orders where seq = any(array(table recent)) and (${match}) is true
+      order by seq desc limit ${count}
+    )
+    table found
+    union all
+    (select seq from work_orders
+     where (table horizon) > 0 and (select count(*) from found) < ${count}
+       and (assignee_id = ${personId} or ${inArray(workOrders.unitId, unitIds)})
+       and ${filter} and ${match} and seq + 0 <= (table horizon)
+     order by seq + 0 desc limit ${count})`;
+}
