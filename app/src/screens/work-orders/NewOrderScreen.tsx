@@ -66,16 +66,16 @@ export function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>): ReactEl
           label={t('fields.title')}
           placeholder={t('new.titlePlaceholder')}
         />
-        <FormField {...form.field('description')} multiline label={t('fields.description')} />
         <Select {...pick('category', categories.data?.items)} glyph={Wrench} read={categories} />
-        <Select {...pick('unit', managedUnits)} glyph={Users} />
-        <Select {...pick('facility', facilities.data?.items)} glyph={Building2} read={facilities} />
+        <FormField {...form.field('description')} multiline label={t('fields.description')} />
         <FormField
           {...form.field('locationText')}
           glyph={MapPin}
           label={t('fields.location')}
           placeholder={t('new.locationPlaceholder')}
         />
+        <Select {...pick('unit', managedUnits)} glyph={Users} />
+        <Select {...pick('facility', facilities.data?.items)} glyph={Building2} read={facilities} />
       </PageScroll>
       <ActionBar>
         <Button grow label={t('new.submit')} busy={form.isSubmitting} onPress={submit} />

@@ -29,6 +29,10 @@ export function WorkScreen(): ReactElement {
   const { filter, changeFilter, orders, read } = useOrderList();
   const openForm = (): void => navigation.navigate('NewOrder');
 
+  const couldWiden = filter.status === 'active' && !!filter.query.trim();
+  const widen = { label: t('list.searchClosed'), onPress: () => changeFilter({ status: 'any' }) };
+  const clear = { label: t('list.clear'), onPress: () => changeFilter(noFilter) };
+
   const empty = shallowEqual(filter, noFilter) ? (
     <EmptyState
       glyph={Wrench}
@@ -41,22 +45,14 @@ export function WorkScreen(): ReactElement {
     <EmptyState
       glyph={SearchX}
       title={t('list.noMatch')}
-      message={t('list.noMatchHint')}
-      action={{ label: t('list.clear'), onPress: () => changeFilter(noFilter) }}
+      message={t(couldWiden ? 'list.onlyActive' : 'list.noMatchHint')}
+      action={couldWiden ? widen : clear}
     />
   );
 
   const footer = (
     <Loaded read={read} skeleton={[92]}>
-      {() =>
-        filter.status === 'active' &&
-        !!filter.query.trim() && (
-          <TextButton
-            label={t('list.searchClosed')}
-            onPress={() => changeFilter({ status: 'any' })}
-          />
-        )
-      }
+      {() => couldWiden && <TextButton {...(orders.length > 0 ? widen : clear)} />}
     </Loaded>
   );
 
