@@ -1,4 +1,4 @@
-import { inArray, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { workOrders } from './tables.ts';
 
 // These queries give the `seq` of a page's orders. Each is written so that only the index meant
@@ -12,17 +12,17 @@ interface Scope {
 }
 
 /** About how many of the newest orders a search reads before it turns to the word index. */
-const recentCount = { own: 200, managed: 1000 };
+const recentCount = 1000;
 
 /** The same range of the person's own orders and of each unit's, counted from the newest. */
-function walk({ personId, unitIds, filter }: Scope, range: SQL): SQL {
+function walk({ personId, unitIds, filter }: Scope, range: SQL, columns = sql`seq`): SQL {
   const ordersOf = (owner: SQL, id: SQL | string): SQL => sql`(
-    select seq from work_orders where ${owner} between ${id} and ${id} and ${filter}
+    select ${columns} from work_orders where ${owner} between ${id} and ${id} and ${filter}
     order by ${owner} desc, seq desc ${range})`;
   return sql`
     ${ordersOf(sql`assignee_id`, personId)}
     union
-    select seq from unnest(${sql.param(unitIds)}::uuid[]) as managed,
+    select of_unit.* from unnest(${sql.param(unitIds)}::uuid[]) as managed,
       lateral ${ordersOf(sql`unit_id`, sql`managed`)} as of_unit`;
 }
 
@@ -33,16 +33,18 @@ export function newest(scope: Scope, count: number): SQL {
 /** A common word fills the page from recent orders, and a rare one is cheap in the word index. */
 export function newestMatching(scope: Scope, match: SQL | undefined, count: number): SQL {
   const { personId, unitIds, filter } = scope;
-  const depth = unitIds.length ? Math.ceil(recentCount.managed / unitIds.length) : recentCount.own;
+  // One person's orders are fewer than the word index holds for most words.
+  if (unitIds.length === 0) {
+    return newest({ ...scope, filter: and(filter, sql`(${match}) is true`) }, count);
+  }
+
+  const depth = sql`(select ${Math.ceil(recentCount / unitIds.length)}::integer)`;
   return sql`
     with horizon as (
       select coalesce(max(seq), 0) from (${walk(scope, sql`offset ${depth} limit 1`)}) as unread
-    ), recent as (
-      select seq from (${walk(scope, sql`limit ${depth}`)}) as read
-      where seq > (table horizon)
     ), found as (
-      select seq from work_orders where seq = any(array(table recent)) and (${match}) is true
-      order by seq desc limit ${count}
+      select seq from (${walk(scope, sql`limit ${depth}`, sql`seq, ${match} as matches`)}) as recent
+      where matches and seq > (table horizon) order by seq desc limit ${count}
     )
     table found
     union all
