@@ -4,7 +4,7 @@ import { searchIn, type Searchable } from '../utils/search';
 export type { Searchable };
 
 /** The query once typing has paused. Clearing it takes effect at once. */
-export function useSettledQuery(query: string, pauseMs: number): string {
+export function useSettledQuery(query: string, pauseMs = 60): string {
   const [settled, setSettled] = useState(query);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(query), query ? pauseMs : 0);
@@ -19,7 +19,7 @@ export function useSearch<Item>(
   query: string,
   searchable: Searchable<Item>,
 ): readonly Item[] | undefined {
-  const settled = useSettledQuery(query, 60);
+  const settled = useSettledQuery(query);
   const search = useMemo(() => items && searchIn(items, searchable), [items, searchable]);
   return useMemo(() => search?.(settled), [search, settled]);
 }

@@ -1,55 +1,89 @@
 import { orderStatuses } from '@sitehand/core';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import type { ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, Column, Row, SearchField, Select } from '../../components';
-import { useLargeText, useRead } from '../../hooks';
+import { useLargeText, useMe, useRead, useSettledQuery } from '../../hooks';
 import type { OrderFilter } from './useOrderList';
 
-interface OrderFiltersProps {
-  filter: OrderFilter;
+type FilterProps<Part extends keyof OrderFilter> = Pick<OrderFilter, Part> & {
   onChange: (change: Partial<OrderFilter>) => void;
-  /** Only a manager's list can hold open orders, which are nobody's yet. */
-  manages: boolean;
+};
+
+/** Holds its own text, so that a keystroke draws this field and not the whole list. */
+function QueryField({ query, onChange }: FilterProps<'query'>): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const [text, setText] = useState(query);
+  const settled = useSettledQuery(text);
+  useEffect(() => onChange({ query: settled }), [onChange, settled]);
+
+  const [lastQuery, setLastQuery] = useState(query);
+  if (query !== lastQuery) {
+    setLastQuery(query);
+    if (!query && settled) setText('');
+  }
+  return <SearchField placeholder={t('list.search')} value={text} onChangeText={setText} />;
 }
 
 const statuses = ['active', ...orderStatuses, 'any'] as const;
 
-export function OrderFilters({ filter, onChange, manages }: OrderFiltersProps): ReactElement {
+const StatusFilter = memo(function StatusFilter({
+  status,
+  onChange,
+}: FilterProps<'status'>): ReactElement {
+  const { t } = useTranslation('workOrders');
+  // An open order is nobody's yet, so only a manager's list can hold one.
+  const manages = useMe().managedUnits.length > 0;
+  return (
+    <Select
+      variant="pill"
+      glyph={ListFilter}
+      label={t('fields.status')}
+      choices={statuses
+        .filter((value) => manages || value !== 'open')
+        .map((value) => ({ value, label: t(`status.${value}`) }))}
+      value={status}
+      onChange={(chosen) => onChange({ status: chosen })}
+    />
+  );
+});
+
+const CategoryFilter = memo(function CategoryFilter({
+  categoryId,
+  onChange,
+}: FilterProps<'categoryId'>): ReactElement {
   const { t } = useTranslation('workOrders');
   const categories = useRead('listCategories', {}).data?.items ?? [];
+  return (
+    <Chips
+      label={t('fields.category')}
+      choices={[
+        { value: null, label: t('list.allCategories') },
+        ...categories.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={categoryId}
+      onChange={(chosen) => onChange({ categoryId: chosen })}
+    />
+  );
+});
+
+export function OrderFilters({
+  query,
+  status,
+  categoryId,
+  onChange,
+}: FilterProps<keyof OrderFilter>): ReactElement {
   const stacked = useLargeText();
   const Line = stacked ? Column : Row;
   return (
     <>
       <Line gap="sm">
         <Column grow={!stacked}>
-          <SearchField
-            placeholder={t('list.search')}
-            value={filter.query}
-            onChangeText={(query) => onChange({ query })}
-          />
+          <QueryField query={query} onChange={onChange} />
         </Column>
-        <Select
-          variant="pill"
-          glyph={ListFilter}
-          label={t('fields.status')}
-          choices={statuses
-            .filter((status) => manages || status !== 'open')
-            .map((value) => ({ value, label: t(`status.${value}`) }))}
-          value={filter.status}
-          onChange={(status) => onChange({ status })}
-        />
+        <StatusFilter status={status} onChange={onChange} />
       </Line>
-      <Chips
-        label={t('fields.category')}
-        choices={[
-          { value: null, label: t('list.allCategories') },
-          ...categories.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={filter.categoryId}
-        onChange={(categoryId) => onChange({ categoryId })}
-      />
+      <CategoryFilter categoryId={categoryId} onChange={onChange} />
     </>
   );
 }

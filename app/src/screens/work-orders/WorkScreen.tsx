@@ -20,6 +20,7 @@ import { Bell } from '../notifications/Bell';
 import { OrderCard } from './OrderCard';
 import { OrderFilters } from './OrderFilters';
 import { noFilter, useOrderList } from './useOrderList';
+import { useOrderRows } from './useOrderRows';
 
 export function WorkScreen(): ReactElement {
   const { t } = useTranslation('workOrders');
@@ -27,6 +28,7 @@ export function WorkScreen(): ReactElement {
   const roomy = useWindowDimensions().width >= 360;
   const manages = useMe().managedUnits.length > 0;
   const { filter, changeFilter, orders, read } = useOrderList();
+  const rows = useOrderRows(orders, filter);
   const openForm = (): void => navigation.navigate('NewOrder');
 
   const couldWiden = filter.status === 'active' && !!filter.query.trim();
@@ -66,10 +68,10 @@ export function WorkScreen(): ReactElement {
       </PageHeader>
       <PageList
         read={read}
-        items={orders}
-        keyOf={(order) => order.id}
-        renderItem={(order) => <OrderCard order={order} />}
-        header={<OrderFilters filter={filter} onChange={changeFilter} manages={manages} />}
+        items={rows}
+        keyOf={({ key }) => key}
+        renderItem={({ order }) => <OrderCard order={order} />}
+        header={<OrderFilters {...filter} onChange={changeFilter} />}
         empty={empty}
         footer={orders.length > 0 || read.data ? footer : undefined}
       />

@@ -1,8 +1,10 @@
 import { orderNumberIn, type OrderStatus, type OrderSummary } from '@sitehand/core';
-import { useMemo, useState } from 'react';
-import { usePagedRead, useSearch, useSettledQuery, type Read, type Searchable } from '../../hooks';
+import { useMemo, useReducer } from 'react';
+import { usePagedRead, useSettledQuery, type Read } from '../../hooks';
+import { searchIn, type Searchable } from '../../utils/search';
 
 export interface OrderFilter {
+  /** What is typed, once typing has paused. */
   query: string;
   status: OrderStatus | 'active' | 'any';
   categoryId: string | null;
@@ -35,11 +37,15 @@ const serverSearchPauseMs = 250;
 
 /** Unclosed orders are all on the phone and are filtered here. Closed ones follow, from the server. */
 export function useOrderList(): OrderList {
-  const [filter, setFilter] = useState(noFilter);
+  const [filter, changeFilter] = useReducer(
+    (before: OrderFilter, change: Partial<OrderFilter>) => ({ ...before, ...change }),
+    noFilter,
+  );
   const { query, status, categoryId } = filter;
 
   const unclosed = usePagedRead('listOrders', {}, { all: true });
-  const found = useSearch(unclosed.data?.items, query, searchable);
+  const items = unclosed.data?.items;
+  const search = useMemo(() => searchIn(items ?? [], searchable), [items]);
 
   const withClosed = status === 'closed' || status === 'any';
   const q = useSettledQuery(query.trim(), serverSearchPauseMs) || undefined;
@@ -56,14 +62,14 @@ export function useOrderList(): OrderList {
       (status === 'active' || status === 'any' || order.status === status) &&
       (!categoryId || order.categoryId === categoryId) &&
       !closedIds.has(order.id);
-    return [...(found ?? []).filter(passes), ...(closedOrders ?? [])];
-  }, [categoryId, closedOrders, found, status]);
+    return [...search(query).filter(passes), ...(closedOrders ?? [])];
+  }, [categoryId, closedOrders, query, search, status]);
 
   // "No orders match" would be a guess while pages are still arriving.
   const arriving = !!unclosed.data?.nextCursor && !unclosed.error;
   return {
     filter,
-    changeFilter: (change) => setFilter((before) => ({ ...before, ...change })),
+    changeFilter,
     orders,
     read: {
       ...(withClosed ? closed : { ...unclosed, data: arriving ? undefined : unclosed.data }),
