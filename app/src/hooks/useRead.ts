@@ -109,7 +109,9 @@ export function usePagedRead<Name extends ListName>(
   { save = true, all = false }: ReadOptions<unknown> & { all?: boolean } = {},
 ): Read<Output<Name>> & { loadMore: () => void } {
   const query = reads.usePagesInfiniteQuery(input ? { name, input } : skipToken);
-  const read = useSavedQuery(`pages of ${name} ${JSON.stringify(input)}`, query, save);
+  // A list that is wanted whole is saved once, so that no part of it replaces a whole copy.
+  const partial = all && query.hasNextPage;
+  const read = useSavedQuery(`pages of ${name} ${JSON.stringify(input)}`, query, save && !partial);
   const { fetchNextPage } = query;
   const pages = read.data?.pages;
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;

@@ -19,5 +19,8 @@ export const targets: Partial<Record<Notice['targetType'], Target>> = {
     areas: ['stock'],
   },
   document: { screen: (id) => ({ name: 'Document', params: { id } }), areas: ['approvals'] },
-  work_order: { screen: (id) => ({ name: 'WorkOrder', params: { id } }), areas: ['workOrders'] },
+  work_order: {
+    screen: (id) => ({ name: 'WorkOrder', params: { id } }),
+    areas: ['workOrders', 'requests'],
+  },
 };
