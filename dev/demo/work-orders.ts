@@ -150,29 +150,38 @@ const stories = (): (Story & { at: Date })[] => [
 export function workOrderScenes({ as, ids }: Demo): Scene[] {
   const supervisor = as[demoUnits.technical.supervisor];
 
-  return stories().flatMap(({ at, order, description, directedTo, assignee, started, note }) => {
-    const id = randomUUID();
-    const [category, title, locationText] = order;
-    const scenes: Scene[] = [];
-    const after = (minutes: number, play: Scene['play']): unknown =>
-      scenes.push({ at: new Date(at.getTime() + minutes * 60_000), play });
+  // Otherwise weeks of alerts about these orders would all be unread.
+  const catchingUp = Object.values(as).map((person) => ({
+    at: daysAgo(1, '10:00'),
+    play: () => person.must('markNotificationsRead', { upToSeq: 1_000_000 }),
+  }));
 
-    after(0, () =>
-      supervisor.must('createOrder', {
-        ...{ id, title, description, locationText },
-        categoryId: ids.categories[category],
-        facilityId: ids.facility,
-        unitId: ids.units.technical,
-      }),
-    );
-    if (directedTo)
-      after(9, () => supervisor.must('directOrder', { id, unitId: ids.units[directedTo] }));
-    if (!assignee) return scenes;
+  const work = stories().flatMap(
+    ({ at, order, description, directedTo, assignee, started, note }) => {
+      const id = randomUUID();
+      const [category, title, locationText] = order;
+      const scenes: Scene[] = [];
+      const after = (minutes: number, play: Scene['play']): unknown =>
+        scenes.push({ at: new Date(at.getTime() + minutes * 60_000), play });
 
-    const closer = demoCategories[category].assigneeMayClose ? as[assignee] : supervisor;
-    after(4, () => supervisor.must('assignOrder', { id, assigneeId: ids.people[assignee] }));
-    if (started || note) after(37, () => as[assignee].must('startOrder', { id }));
-    if (note) after(142, () => closer.must('closeOrder', { id, note }));
-    return scenes;
-  });
+      after(0, () =>
+        supervisor.must('createOrder', {
+          ...{ id, title, description, locationText },
+          categoryId: ids.categories[category],
+          facilityId: ids.facility,
+          unitId: ids.units.technical,
+        }),
+      );
+      if (directedTo)
+        after(9, () => supervisor.must('directOrder', { id, unitId: ids.units[directedTo] }));
+      if (!assignee) return scenes;
+
+      const closer = demoCategories[category].assigneeMayClose ? as[assignee] : supervisor;
+      after(4, () => supervisor.must('assignOrder', { id, assigneeId: ids.people[assignee] }));
+      if (started || note) after(37, () => as[assignee].must('startOrder', { id }));
+      if (note) after(142, () => closer.must('closeOrder', { id, note }));
+      return scenes;
+    },
+  );
+  return [...work, ...catchingUp];
 }
