@@ -33,6 +33,8 @@ const listed = () =>
 
 async function search(query: string) {
   await type('Search orders', query);
+  // The pause in typing, and then the longer one before the server is asked.
+  await pass(100);
   await pass(300);
   await settle();
 }
