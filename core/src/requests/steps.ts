@@ -5,6 +5,12 @@ import type { RequestEvent, RequestStatus, RequestSummary } from './contract.ts'
 const requestActions = ['reject', 'review', 'convert'] as const;
 export type RequestAction = (typeof requestActions)[number];
 
+export const unfinishedRequestStatuses: RequestStatus[] = ['submitted', 'in_review', 'converted'];
+
+export function isRequestFinished({ status }: Pick<RequestSummary, 'status'>): boolean {
+  return !unfinishedRequestStatuses.includes(status);
+}
+
 type Judged = Pick<RequestSummary, 'type' | 'status' | 'approverId'>;
 
 interface RequestActor {

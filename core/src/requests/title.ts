@@ -5,7 +5,7 @@ const maxHeadingLength = 80;
 /** "Dr. Aydın", "No. 3" and "3. kat" end no sentence, while "room 312. The trap" does. */
 function endsSentence(before: string, after: string): boolean {
   const next = after.charAt(0);
-  const isAbbreviation = /(^|\s)([A-Z]|Dr|Mrs?|Ms|Prof|St)$|^\d+$/.test(before);
+  const isAbbreviation = /(^|\s)(Dr|Mrs?|Ms|Prof|St)$|^\d+$/.test(before);
   return !next || (next !== next.toLowerCase() && !isAbbreviation);
 }
 

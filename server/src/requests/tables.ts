@@ -1,4 +1,4 @@
-import { requestStatuses, requestTypes } from '@sitehand/core';
+import { requestStatuses, requestTypes, unfinishedRequestStatuses } from '@sitehand/core';
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { documents } from '../approvals/tables.ts';
@@ -9,7 +9,7 @@ export const requestType = pgEnum('request_type', requestTypes);
 export const requestStatus = pgEnum('request_status', requestStatuses);
 
 // Written out, with no parameters, so that a prepared query can use the partial indexes.
-export const isUnfinished = sql`"requests"."status" in ('submitted', 'in_review', 'converted')`;
+export const isUnfinished = sql`"requests"."status" in ${unfinishedRequestStatuses}`.inlineParams();
 export const isStandingLeave = sql`"requests"."type" = 'leave' and "requests"."status" <> 'rejected'`;
 
 /** The migration adds `leave_never_overlaps`, an exclusion constraint that Drizzle cannot declare. */
