@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { describeLeave, type LeaveDates } from '@sitehand/core';
 import PDFDocument from 'pdfkit';
+import { writeWithin } from './fit-text.ts';
 
 /** It names no approver: a form never changes, and may pass to the next one. */
 export interface LeaveForm extends LeaveDates {
@@ -25,22 +25,8 @@ const labelWidth = 104;
 const footerTop = 750;
 const inks = { text: '#000000', soft: '#5C5C5C', line: '#D0D0D0', accent: '#1E6B27' };
 
-/** Shrinks the text until all of it fits. Before that gets hard to read, ¶ stands for its line breaks. */
-function writeWithin(pdf: Pdf, text: string, x: number, y: number, height: number): void {
-  const box = { width: margin + width - x, height: Infinity };
-  const runOn = text.replace(/\s*[\n\v\f\u0085\u2028\u2029]\s*/g, ' ¶ ');
-  const settings = [
-    ...[11, 9, 7].map((size) => ({ size, words: text })),
-    ...[7, 6, 5, 4, 3].map((size) => ({ size, words: runOn })),
-  ];
-  const { size, words } = settings.find(
-    (setting) => pdf.fontSize(setting.size).heightOfString(setting.words, box) <= height,
-  ) ?? { size: 2, words: runOn };
-  pdf.fontSize(size).fillColor(inks.text).text(words, x, y, box);
-}
-
-function rule(pdf: Pdf, y: number, color = inks.line): void {
-  pdf.rect(margin, y, width, 0.75).fill(color);
+function rule(pdf: Pdf, y: number): void {
+  pdf.rect(margin, y, width, 0.75).fill(inks.line);
 }
 
 function writeRow(pdf: Pdf, label: string, value: string, height = 28): void {
@@ -50,12 +36,14 @@ function writeRow(pdf: Pdf, label: string, value: string, height = 28): void {
     .fontSize(9)
     .fillColor(inks.soft)
     .text(label, margin, top + 1.5);
-  writeWithin(pdf, value, margin + labelWidth, top, height);
+  const box = { x: margin + labelWidth, y: top, width: width - labelWidth, height };
+  pdf.y = writeWithin(pdf.fillColor(inks.text), value, box);
 }
 
-export async function drawLeaveForm(form: LeaveForm, at: Date): Promise<Buffer> {
+export function drawLeaveForm(form: LeaveForm, at: Date): Promise<Buffer> {
   const { id, description, requester, unitName, sent } = form;
   const pdf = new PDFDocument({
+    font: fontPath,
     size: 'A4',
     margin,
     lang: 'en',
@@ -67,7 +55,6 @@ export async function drawLeaveForm(form: LeaveForm, at: Date): Promise<Buffer> 
       CreationDate: at,
     },
   });
-  pdf.font(await readFile(fontPath));
 
   pdf.rect(margin, margin, 36, 4).fill(inks.accent);
   pdf
