@@ -6,6 +6,7 @@ export * from './basics/Layout';
 export * from './basics/LevelBar';
 export * from './basics/ListRow';
 export * from './basics/Logo';
+export * from './basics/RecordHeading';
 export * from './basics/Section';
 export * from './basics/StatusBadge';
 export * from './basics/SummaryCard';

@@ -9,6 +9,7 @@ import kit from './en/kit.json';
 import map from './en/map.json';
 import media from './en/media.json';
 import notifications from './en/notifications.json';
+import requests from './en/requests.json';
 import shifts from './en/shifts.json';
 import stock from './en/stock.json';
 import workOrders from './en/work-orders.json';
@@ -23,6 +24,7 @@ const en = {
   map,
   media,
   notifications,
+  requests,
   shifts,
   stock,
   workOrders,

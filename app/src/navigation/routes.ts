@@ -1,24 +1,28 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Product, SlipType } from '@sitehand/core';
+import type { RequestType, Product, SlipType } from '@sitehand/core';
 
 export type TabParams = {
   Home: undefined;
   Work: undefined;
+  Requests: undefined;
   Shifts: undefined;
 };
 
 export type StackParams = {
   Approvals: undefined;
   Attendance: undefined;
+  ConvertRequest: { id: string };
   CriticalStock: { warehouseId?: string } | undefined;
   Document: { id: string };
   NewOrder: undefined;
   NewPassword: undefined;
+  NewRequest: { type: RequestType; draftId?: string };
   NewSlip: { type: SlipType; warehouseId: string; counterparty?: string; products?: Product[] };
   Notifications: undefined;
   PlanShifts: { unitId: string; month: string } | undefined;
   Profile: undefined;
+  Request: { id: string; changesKept?: boolean };
   ReviewPlan: undefined;
   Slip: { id: string };
   Slips: { warehouseId: string };

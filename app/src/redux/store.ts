@@ -15,6 +15,7 @@ import { attendance } from './attendance';
 import { connection } from './connection';
 import { preferences } from './preferences';
 import { reads } from './reads';
+import { requestDrafts } from './request-drafts';
 import { saved } from './saved';
 import { personLeft, session } from './session';
 
@@ -26,6 +27,7 @@ const slices = {
   attendance: attendance.reducer,
   connection: connection.reducer,
   preferences: preferences.reducer,
+  requestDrafts: requestDrafts.reducer,
   saved: saved.reducer,
   session: session.reducer,
 };
@@ -34,6 +36,7 @@ const slices = {
 const stored: Partial<Record<keyof State, { whitelist?: string[] }>> = {
   attendance: {},
   preferences: {},
+  requestDrafts: {},
   saved: {},
   session: { whitelist: ['user'] },
 };

@@ -1,6 +1,9 @@
+import type { Named } from '@sitehand/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import type { Form } from '../../hooks';
+import { i18next } from '../../i18n';
 import { space } from '../../themes';
 import { Icon, type Glyph } from '../basics/Icon';
 import { flexible } from '../basics/Layout';
@@ -110,6 +113,19 @@ export function Select<Value extends string>({
       />
     </>
   );
+}
+
+/** A Select's props for a form's field that holds the id of one of these. */
+export function namedField(
+  { onChangeText, ...field }: ReturnType<Form<object>['field']>,
+  from: readonly Named[] = [],
+): Omit<SelectProps<string>, 'label'> {
+  return {
+    ...field,
+    onChange: onChangeText,
+    placeholder: i18next.t('kit:choose'),
+    choices: from.map(({ id, name }) => ({ value: id, label: name })),
+  };
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Inbox from 'lucide-react-native/icons/inbox';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Signature from 'lucide-react-native/icons/signature';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -32,6 +33,12 @@ export function Tools(): ReactElement {
           glyph={Wrench}
           tone="info"
           onPress={() => navigation.navigate('Tabs', { screen: 'Work' })}
+        />
+        <ToolTile
+          label={t('tools.requests')}
+          glyph={Inbox}
+          tone="warn"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Requests' })}
         />
         <ToolTile
           label={t('tools.myShifts')}

@@ -18,7 +18,14 @@ export const targets: Partial<Record<Notice['targetType'], Target>> = {
     screen: (productId) => ({ name: 'StockInquiry', params: { productId } }),
     areas: ['stock'],
   },
-  document: { screen: (id) => ({ name: 'Document', params: { id } }), areas: ['approvals'] },
+  document: {
+    screen: (id) => ({ name: 'Document', params: { id } }),
+    areas: ['approvals', 'requests'],
+  },
+  request: {
+    screen: (id) => ({ name: 'Request', params: { id } }),
+    areas: ['requests', 'workOrders', 'approvals', 'shifts'],
+  },
   work_order: {
     screen: (id) => ({ name: 'WorkOrder', params: { id } }),
     areas: ['workOrders', 'requests'],

@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Callout } from '../../components';
+import { space } from '../../themes';
+
+/** Stands above the buttons that it speaks of, however far the page is scrolled. */
+export function PinnedCallout(callout: ComponentProps<typeof Callout>): ReactElement {
+  return (
+    <View style={styles.gutter}>
+      <Callout {...callout} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
