@@ -1,4 +1,4 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Job } from '../jobs.ts';
 import type { ApprovalParts } from './decide.ts';
 import { endAttempt, endOverdueAttempts } from './end-attempt.ts';
@@ -19,10 +19,16 @@ const unreachable: Outcome = {
 /** Takes the attempts whose next call is due, so that no other process makes that call too. */
 function takeDue({ db, clock }: ApprovalParts): Promise<AttemptRow[]> {
   const now = clock.now();
+  // A locked row is one that is being ended. Waiting for it could deadlock.
+  const due = db
+    .select({ txn: signingAttempts.txn })
+    .from(signingAttempts)
+    .where(lte(signingAttempts.callAt, now))
+    .for('update', { skipLocked: true });
   return db
     .update(signingAttempts)
     .set({ callAt: new Date(now.getTime() + leaseMs), calls: sql`${signingAttempts.calls} + 1` })
-    .where(lte(signingAttempts.callAt, now))
+    .where(inArray(signingAttempts.txn, due))
     .returning();
 }
 

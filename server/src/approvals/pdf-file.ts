@@ -1,4 +1,7 @@
-import { subtle } from 'node:crypto';
+import { createHash, subtle } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import type { FileStore } from '../files/file-store.ts';
 import { HttpError } from '../http/errors.ts';
 
@@ -27,8 +30,10 @@ export async function isPdfIntact(
   files: FileStore,
   document: { sha256: string },
 ): Promise<boolean> {
+  const hash = createHash('sha256');
   try {
-    return (await sha256Of(await files.read(pdfName(document)))) === document.sha256;
+    await pipeline(createReadStream(join(files.folder, pdfName(document))), hash);
+    return hash.digest('hex') === document.sha256;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
     throw error;

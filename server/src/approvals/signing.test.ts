@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { appendFile, writeFile } from 'node:fs/promises';
+import { appendFile, copyFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { attemptReference } from '@sitehand/core';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -69,17 +69,19 @@ test('OpenSSL verifies the evidence, with Turkish letters and markup kept as tex
 
   const [record] = (await sender.must('getDocumentEvidence', { id })).signatures;
 
-  const chain = join(world.files.folder, 'chain.pem');
-  await writeFile(chain, record.certificates.join(''));
-  const when = ['-purpose', 'any', '-attime', String(Math.floor(Date.parse(record.at) / 1000))];
-  const openssl = (args: string[], input?: Buffer) =>
-    execFileSync('openssl', args, { input, encoding: 'utf8', stdio: 'pipe' });
+  const cwd = world.files.folder;
+  await writeFile(join(cwd, 'chain.pem'), record.certificates.join(''));
+  await writeFile(join(cwd, 'signature.der'), record.signatureBlob, 'base64');
+  await copyFile(operator.env.MSS_TRUST_FILE, join(cwd, 'root.pem'));
+  const at = Math.floor(Date.parse(record.at) / 1000);
+  const openssl = (command: string) =>
+    execFileSync('openssl', command.split(' '), { cwd, encoding: 'utf8', stdio: 'pipe' });
   const signedText = openssl(
-    ['cms', '-verify', '-inform', 'DER', '-CAfile', chain, ...when],
-    Buffer.from(record.signatureBlob, 'base64'),
+    'cms -verify -noverify -inform DER -in signature.der -signer signer.pem',
   );
-  const root = operator.env.MSS_TRUST_FILE;
-  expect(openssl(['verify', '-CAfile', root, '-untrusted', chain, ...when, chain])).toMatch(/OK/);
+  expect(openssl(`verify -CAfile root.pem -untrusted chain.pem -attime ${at} signer.pem`)).toMatch(
+    /OK/,
+  );
   expect(signedText).toBe(`Sign "${title}"? Ref ${attemptReference(txn)} SHA-256 ${sha256}`);
   expect(record).toMatchObject({
     ...{ txn, signedText, signerSerial: signer.signerSerial, operatorCode: '500' },
