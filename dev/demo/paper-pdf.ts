@@ -39,8 +39,8 @@ function letterhead(pdf: Pdf, { number }: Paper): void {
 }
 
 function table(pdf: Pdf, [head = [], ...rows]: string[][]): void {
-  pdf.fontSize(13).table({
-    columnStyles: ['*', 130, { width: 110, align: { x: 'right' } }],
+  pdf.fontSize(16).table({
+    columnStyles: ['*', 110, { width: 110, align: { x: 'right' } }],
     defaultStyle: { border: [0, 0, 1, 0], borderColor: inks.rule, padding: [5, 0] },
     data: [head.map((text) => ({ text, textColor: inks.soft })), ...rows],
   });
@@ -51,9 +51,9 @@ function signatureLines(pdf: Pdf, { to }: Paper): void {
   for (const [index, key] of to.entries()) {
     const { fullName, unit } = demoPeople[key];
     const x = left + index * step;
-    rule(pdf, x, 740, step - 24, inks.ink);
-    pdf.font(bold).fontSize(12).fillColor(inks.ink).text(fullName, x, 746);
-    pdf.font(regular).fontSize(11).fillColor(inks.soft).text(demoUnits[unit].name);
+    rule(pdf, x, 734, step - 24, inks.ink);
+    pdf.font(bold).fontSize(15).fillColor(inks.ink).text(fullName, x, 740);
+    pdf.font(regular).fontSize(14).fillColor(inks.soft).text(demoUnits[unit].name);
   }
 }
 
@@ -62,15 +62,15 @@ export function pdfOf(paper: Paper): Promise<Buffer> {
   for (const [index, sections] of paper.pages.entries()) {
     letterhead(pdf.addPage(), paper);
     if (index === 0) {
-      pdf.font(bold).fontSize(28).fillColor(inks.ink).text(paper.title);
-      pdf.font(regular).fontSize(15).fillColor(inks.soft).text(paper.subtitle).moveDown();
+      pdf.font(bold).fontSize(30).fillColor(inks.ink).text(paper.title);
+      pdf.font(regular).fontSize(18).fillColor(inks.soft).text(paper.subtitle).moveDown();
     }
     for (const [heading, body] of sections) {
-      pdf.font(bold).fontSize(16).fillColor(inks.ink).text(heading, left).moveDown(0.2);
-      pdf.font(regular).fontSize(15);
-      if (typeof body === 'string') pdf.text(body, { lineGap: 2 });
+      pdf.font(bold).fontSize(19).fillColor(inks.ink).text(heading, left).moveDown(0.2);
+      pdf.font(regular).fontSize(18);
+      if (typeof body === 'string') pdf.text(body);
       else table(pdf, body);
-      pdf.moveDown();
+      pdf.moveDown(0.8);
     }
     if (index === 0) signatureLines(pdf, paper);
   }

@@ -112,6 +112,16 @@ export const generatorPermit: Paper = {
     [
       ['Work', 'Each generator carries the essential circuits for one hour, from 05:00 on Sunday.'],
       ['Precautions', 'No operation is planned. Intensive Care stays on its own battery supply.'],
+      [
+        'Timetable',
+        rows(
+          'Step | Place | Time',
+          'Wards are told | All blocks | 04:30',
+          'Generator 1 takes the load | Block A | 05:00',
+          'Generator 2 takes the load | Block C | 06:00',
+          'Back on mains | All blocks | 07:00',
+        ),
+      ],
     ],
   ],
 };
@@ -125,7 +135,16 @@ export const roofQuote: Paper = {
   pages: [
     [
       ['Work', 'Strip and renew 180 m² of membrane above the plant room, with new flashings.'],
-      ['Price', '₺412,000 before tax. Scaffolding is charged separately.'],
+      [
+        'Price',
+        rows(
+          'Item | Quantity | Amount',
+          'Membrane, laid | 180 m² | ₺324,000',
+          'Flashings | 64 m | ₺88,000',
+          'Total, before tax |  | ₺412,000',
+        ),
+      ],
+      ['Not included', 'Scaffolding is charged separately, by the week.'],
     ],
   ],
 };

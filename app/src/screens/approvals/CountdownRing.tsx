@@ -16,19 +16,31 @@ import { useSecondsLeft } from './useSecondsLeft';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const [side, strokeWidth] = [184, 10];
-const ring = { cx: side / 2, cy: side / 2, r: (side - strokeWidth) / 2, fill: 'none', strokeWidth };
-const circumference = 2 * Math.PI * ring.r;
+const strokeWidth = 10;
 const announceEveryS = 30;
 const nearlyOverS = 20;
 
-export function CountdownRing({ deadline }: { deadline: string }): ReactElement {
+interface CountdownRingProps {
+  deadline: string;
+  small: boolean;
+}
+
+export function CountdownRing({ deadline, small }: CountdownRingProps): ReactElement {
   const { t } = useTranslation('approvals');
   const colors = usePalette();
   const seconds = useSecondsLeft(deadline);
   const label = t('sign.secondsLeft', { seconds });
   useAnnounce(seconds % announceEveryS === 0 ? label : undefined);
 
+  const side = small ? 128 : 184;
+  const ring = {
+    cx: side / 2,
+    cy: side / 2,
+    r: (side - strokeWidth) / 2,
+    fill: 'none',
+    strokeWidth,
+  };
+  const circumference = 2 * Math.PI * ring.r;
   const drained = circumference * (1 - seconds / signingLimitS);
   const offset = useDerivedValue(() =>
     withTiming(drained, { duration: 1000, easing: Easing.linear }),
@@ -36,7 +48,12 @@ export function CountdownRing({ deadline }: { deadline: string }): ReactElement 
   const draining = useAnimatedProps(() => ({ strokeDashoffset: offset.value }));
 
   return (
-    <View accessible role="timer" aria-label={label} style={styles.dial}>
+    <View
+      accessible
+      role="timer"
+      aria-label={label}
+      style={[styles.dial, { width: side, height: side }]}
+    >
       <View style={styles.fromTop}>
         <Svg width={side} height={side}>
           <Circle {...ring} stroke={colors.raised} />
@@ -49,10 +66,10 @@ export function CountdownRing({ deadline }: { deadline: string }): ReactElement 
           />
         </Svg>
       </View>
-      <Typography variant="display" maxFontSizeMultiplier={1.2}>
+      <Typography variant={small ? 'title' : 'display'} allowFontScaling={false}>
         {t('sign.seconds', { seconds })}
       </Typography>
-      <Typography variant="label" color="soft" maxFontSizeMultiplier={1.4}>
+      <Typography variant="label" color="soft" maxFontSizeMultiplier={1.2}>
         {t('sign.leftOf', { limit: signingLimitS })}
       </Typography>
     </View>
@@ -60,12 +77,6 @@ export function CountdownRing({ deadline }: { deadline: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  dial: {
-    width: side,
-    height: side,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  dial: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   fromTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -9,7 +9,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Button,
   Callout,
@@ -49,11 +49,16 @@ export function SignSheet(props: SignSheetProps): ReactElement {
   );
 }
 
+function useShortScreen(): boolean {
+  return useWindowDimensions().height < 700;
+}
+
 function Headline({ title, message }: { title: string; message: string }): ReactElement {
+  const short = useShortScreen();
   useAnnounce(`${title} ${message}`);
   return (
     <Column gap="xs" style={styles.inset}>
-      <Typography role="heading" variant="title" align="center">
+      <Typography role="heading" variant={short ? 'heading' : 'title'} align="center">
         {title}
       </Typography>
       <Typography color="soft" align="center">
@@ -89,6 +94,7 @@ function Footnote({ text }: { text: string }): ReactElement {
 function Waiting(props: SignSheetProps): ReactElement {
   const { t } = useTranslation('approvals');
   const [offline, inForeground] = [useStoreValue(selectOffline), useInForeground()];
+  const short = useShortScreen();
   const { attempt, onClose } = props;
   return (
     <>
@@ -97,7 +103,7 @@ function Waiting(props: SignSheetProps): ReactElement {
         message={t('sign.prompt', { ending: attempt.phoneEnding })}
       />
       {/* Timers sleep while the prompt covers the app, so the ring starts afresh on return. */}
-      <CountdownRing key={String(inForeground)} deadline={attempt.expiresAt} />
+      <CountdownRing key={String(inForeground)} deadline={attempt.expiresAt} small={short} />
       <Subject {...props} />
       {offline ? (
         <Callout

@@ -10,13 +10,17 @@ import './pages.css';
 
 GlobalWorkerOptions.workerSrc = workerSrc;
 
+const zoom = 2;
+
 async function drawPage(
   pdf: PDFDocumentProxy,
   number: number,
-  width: number,
+  frame: { width: number; height: number },
 ): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(number);
-  const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
+  const { width, height } = page.getViewport({ scale: 1 });
+  const fit = Math.min(frame.width / width, frame.height / height);
+  const viewport = page.getViewport({ scale: fit * zoom * devicePixelRatio });
   const canvas = document.createElement('canvas');
   [canvas.width, canvas.height] = [viewport.width, viewport.height];
   await page.render({ canvas, viewport }).promise;
@@ -34,8 +38,12 @@ export default function Pages({ uri, preview, ...view }: PdfViewProps): ReactEle
     const [holder, task] = [pages.current!, getDocument({ url: uri })];
     async function draw(): Promise<void> {
       const pdf = await task.promise;
+      const frame = {
+        width: holder.clientWidth || innerWidth,
+        height: (preview && holder.clientHeight) || Infinity,
+      };
       for (let number = 1; number <= (preview ? 1 : pdf.numPages); number++) {
-        holder.append(await drawPage(pdf, number, preview ? 640 : 1400));
+        holder.append(await drawPage(pdf, number, frame));
       }
       onLoad(pdf.numPages);
     }
