@@ -8,7 +8,7 @@ import { orderBadge } from './order-text';
 import { OrderActions } from './OrderActions';
 import { OrderFacts } from './OrderFacts';
 import { OrderHistory } from './OrderHistory';
-import { OrderStanding } from './OrderStanding';
+import { OrderHint } from './OrderHint';
 import { StepFailure } from './StepFailure';
 import { useOrder } from './useOrder';
 
@@ -30,7 +30,7 @@ export function OrderScreen({ route }: ScreenProps<'WorkOrder'>): ReactElement {
         <Loaded read={read} skeleton={[80, 116, 160]}>
           {(order) => (
             <>
-              <OrderStanding order={order} manages={manages} />
+              <OrderHint order={order} manages={manages} />
               <OrderFacts order={order} />
               <OrderHistory order={order} />
             </>

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components';
 import { useMe } from '../../hooks';
 
-interface OrderStandingProps {
+interface OrderHintProps {
   order: WorkOrder;
   manages: boolean;
 }
 
 /** Tells someone who has had a hand in an unclosed order why it offers them nothing to do. */
-export function OrderStanding({ order, manages }: OrderStandingProps): ReactElement | null {
+export function OrderHint({ order, manages }: OrderHintProps): ReactElement | null {
   const { t } = useTranslation('workOrders');
   const me = useMe();
   if (manages || order.status === 'closed') return null;
