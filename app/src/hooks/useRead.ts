@@ -82,10 +82,17 @@ function useSavedQuery<Data>(
 export function useRead<Name extends RouteName>(
   name: Name,
   input: Input<Name> | null,
-  { save = true, pollMs = 0 }: ReadOptions<Output<Name>> & { pollMs?: number } = {},
+  {
+    save = true,
+    pollMs = 0,
+    large = false,
+  }: ReadOptions<Output<Name>> & { pollMs?: number; large?: boolean } = {},
 ): Read<Output<Name>> & { show: (data: Output<Name>) => void } {
   const dispatch = useStoreDispatch();
-  const query = reads.useOneQuery(input ? { name, input } : skipToken, { pollingInterval: pollMs });
+  const endpoint = large ? 'large' : 'one';
+  const query = reads.endpoints[endpoint].useQuery(input ? { name, input } : skipToken, {
+    pollingInterval: pollMs,
+  });
   const read = useSavedQuery(
     `${name} ${JSON.stringify(input)}`,
     query as Query<Output<Name>>,
@@ -93,7 +100,7 @@ export function useRead<Name extends RouteName>(
   );
 
   function show(value: Output<Name>): void {
-    if (input) dispatch(replaceRead({ name, input }, value));
+    if (input) dispatch(replaceRead({ name, input }, value, endpoint));
   }
   return { ...read, show };
 }

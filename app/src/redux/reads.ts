@@ -1,4 +1,4 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { freeze, type UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { areaOf, areas, type Area, type Paged, type RouteName } from '@sitehand/core';
 import type { ApiFailure } from '../services/api';
@@ -15,16 +15,24 @@ const everyArea = Object.keys(areas) as Area[];
 const baseQuery: BaseQueryFn<ReadArgs, unknown, ApiFailure> = ({ name, input }, { dispatch }) =>
   (dispatch as Dispatch)(callApi(name, input));
 
-/** Two endpoints serve every GET route of the contract; the hooks add each route's types. */
+const oneAnswer = {
+  query: (args: ReadArgs) => args,
+  providesTags: (_data: unknown, _error: unknown, { name }: ReadArgs) => [areaOf(name)],
+};
+
+/** These endpoints serve every GET route of the contract; the hooks add each route's types. */
 export const reads = createApi({
   reducerPath: 'reads',
   baseQuery,
   tagTypes: everyArea,
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
-    one: build.query<object, ReadArgs>({
-      query: (args) => args,
-      providesTags: (_data, _error, { name }) => [areaOf(name)],
+    one: build.query<object, ReadArgs>(oneAnswer),
+    // Frozen at the top and not compared with the last answer, so that the store never walks it.
+    large: build.query<object, ReadArgs>({
+      ...oneAnswer,
+      structuralSharing: false,
+      transformResponse: (data: object) => freeze(data),
     }),
     pages: build.infiniteQuery<Paged<unknown>, ReadArgs, string | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
@@ -37,8 +45,12 @@ export const reads = createApi({
   }),
 });
 
-export function replaceRead(arg: ReadArgs, value: object): UnknownAction {
-  return reads.util.upsertQueryEntries([{ endpointName: 'one', arg, value }]);
+export function replaceRead(
+  arg: ReadArgs,
+  value: object,
+  endpointName: 'one' | 'large' = 'one',
+): UnknownAction {
+  return reads.util.upsertQueryEntries([{ endpointName, arg, value: freeze(value) }]);
 }
 
 /** Reads again whatever is on a screen from these areas. */

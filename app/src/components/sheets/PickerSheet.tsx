@@ -52,6 +52,8 @@ export function PickerList<Value extends string>({
         data={found}
         keyExtractor={(choice) => choice.value}
         keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        maxToRenderPerBatch={6}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           read ? (

@@ -20,10 +20,11 @@ export interface PlanChoice {
 const monthsAround = [-2, -1, 0, 1, 2, 3];
 const maxSavedDays = 2000;
 
-/** A large unit's month is megabytes, too much to write to the phone's storage at every read. */
-export function isWorthSaving({ days }: { days: unknown[] }): boolean {
-  return days.length <= maxSavedDays;
-}
+/** How a plan is read. A large unit's month is megabytes, too much to keep on the phone. */
+export const wholeMonth = {
+  large: true,
+  save: ({ days }: { days: unknown[] }) => days.length <= maxSavedDays,
+};
 
 /** Which unit and month a manager is looking at. A review opens on last month while it is a draft. */
 export function usePlanChoice(purpose: 'plan' | 'review', given?: UnitMonth): PlanChoice {

@@ -54,13 +54,15 @@ export function SaveBar({ roster, week }: { roster: Roster; week: string[] }): R
               leading: <Avatar name={fullName} size={36} />,
             })),
           ]}
-          onChange={(whose) => {
-            setCopying(false);
-            roster.copyWeek(
-              lines.filter(({ id }) => whose === everyone || whose === id),
-              week,
-            );
-          }}
+          onChange={(whose) =>
+            startTransition(() => {
+              setCopying(false);
+              roster.copyWeek(
+                lines.filter(({ id }) => whose === everyone || whose === id),
+                week,
+              );
+            })
+          }
         />
       )}
     </ActionBar>

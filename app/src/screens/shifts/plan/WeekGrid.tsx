@@ -59,6 +59,8 @@ export function WeekGrid({ roster, month, week, header }: WeekGridProps): ReactE
     (userId: string, date: string) => startTransition(() => setCell({ userId, date })),
     [],
   );
+  // Another week redraws every cell. Deferred, that work gives way to the next tap.
+  const drawnWeek = useDeferredValue(week);
 
   const searchable = lines.length >= searchFromCount;
   const sought = useDeferredValue(searchable ? foldForSearch(query) : '');
@@ -73,7 +75,7 @@ export function WeekGrid({ roster, month, week, header }: WeekGridProps): ReactE
         }
         keyOf={({ id }) => id}
         gap={space.md}
-        renderItem={(item) => <WeekRow {...item} week={week} wall={wall} onOpen={openCell} />}
+        renderItem={(item) => <WeekRow {...item} week={drawnWeek} wall={wall} onOpen={openCell} />}
         header={
           (header || searchable) && (
             <>
@@ -94,10 +96,12 @@ export function WeekGrid({ roster, month, week, header }: WeekGridProps): ReactE
           wall={wall}
           recentTimes={roster.recentTimes}
           onClose={() => setCell(undefined)}
-          onSet={(typed) => {
-            setCell(undefined);
-            roster.setDay(line, cell.date, typed);
-          }}
+          onSet={(typed) =>
+            startTransition(() => {
+              setCell(undefined);
+              roster.setDay(line, cell.date, typed);
+            })
+          }
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import type { WallClock } from '@sitehand/core';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, flexible, Row, Typography } from '../../../components';
@@ -15,7 +15,8 @@ interface WeekRowProps extends Line {
   onOpen: (userId: string, date: string) => void;
 }
 
-const DrawnRow = memo(function DrawnRow({
+/** A person's name and hours above their seven cells. */
+export const WeekRow = memo(function WeekRow({
   week,
   wall,
   onOpen,
@@ -77,14 +78,6 @@ const DrawnRow = memo(function DrawnRow({
       <View style={asList ? cellLayout.list : cellLayout.week}>{week.map(cell)}</View>
     </Column>
   );
-});
-
-/**
- * A person's name and hours above their seven cells. Another week, a copy or a save redraws every
- * row, so the drawing is deferred and gives way to the next tap.
- */
-export const WeekRow = memo(function WeekRow(props: WeekRowProps): ReactElement {
-  return <DrawnRow {...useDeferredValue(props)} />;
 });
 
 const styles = StyleSheet.create({ blank: { borderStyle: 'dashed' } });

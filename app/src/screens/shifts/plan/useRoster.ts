@@ -1,8 +1,8 @@
 import type { ShiftPlan, TypedDay, WallClock } from '@sitehand/core';
-import { useMemo, useState } from 'react';
+import { startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { useFacilityTime, useRead, useWrite, type Read } from '../../../hooks';
 import { plannedText } from '../day-text';
-import { isWorthSaving, type PlanChoice } from '../usePlanChoice';
+import { wholeMonth, type PlanChoice } from '../usePlanChoice';
 import { wallClockFrom } from '../wall-clock';
 import {
   linesOf,
@@ -40,8 +40,10 @@ const maxRecentTimes = 5;
 /** A month's plan with the manager's unsaved cells laid over it. */
 export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
   const address = { unitId: unit.id, month };
-  const read = useRead('getShiftPlan', planOf(month) ? address : null, { save: isWorthSaving });
-  const plan = read.data;
+  const read = useRead('getShiftPlan', planOf(month) ? address : null, wholeMonth);
+  // A newer copy redraws every row, which can wait. Another plan shows at once.
+  const drawn = useDeferredValue(read.data);
+  const plan = drawn?.id === read.data?.id ? drawn : read.data;
   const [starting, saving] = [useWrite('createShiftPlan'), useWrite('saveShiftDays')];
   const clock = useFacilityTime();
   const wall = useMemo(() => wallClockFrom(clock), [clock]);
@@ -72,9 +74,9 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
       const { data } = await saving.send({ id, days });
       if (!data) return;
       read.show(data);
-      change(sent.map((line) => ({ ...line, edits: undefined })));
+      startTransition(() => change(sent.map((line) => ({ ...line, edits: undefined }))));
     }
-    setOutcome('saved');
+    startTransition(() => setOutcome('saved'));
   }
 
   return {

@@ -1,4 +1,4 @@
-import { weeksOfMonth } from '@sitehand/core';
+import { monthOf, weeksOfMonth } from '@sitehand/core';
 import { useMemo, useState } from 'react';
 import { useFacilityTime } from '../../../hooks';
 import { longDate } from '../day-text';
@@ -25,8 +25,11 @@ export function useWeek(month: string): Week {
     () => weeksOfMonth(month).map((dates) => dates.map((date) => ({ date, name: longDate(date) }))),
     [month],
   );
-  const todays = weeks.findIndex((days) => days.some(({ date }) => date === today));
-  const place = chosen?.month === month ? chosen.place : Math.max(0, todays);
+  const opensOn = monthOf(today) === month ? today : `${month}-01`;
+  const place =
+    chosen?.month === month
+      ? chosen.place
+      : weeks.findIndex((days) => days.some(({ date }) => date === opensOn));
   return {
     days: weeks[place]!,
     place,

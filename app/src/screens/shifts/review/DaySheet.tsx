@@ -1,26 +1,33 @@
 import { dayNoteSchema, type PlanHead, type ReviewDay, type WorkedTimes } from '@sitehand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailRow, Labelled, NoteSheet, RowCard, Sheet, Typography } from '../../../components';
+import {
+  DetailRow,
+  Labelled,
+  NoteSheet,
+  RowCard,
+  Sheet,
+  Typography,
+  type OpenProps,
+} from '../../../components';
 import { useWrite } from '../../../hooks';
 import { durationText, longDate, plannedText, workedText } from '../day-text';
 
-interface DaySheetProps {
+interface DaySheetProps extends OpenProps {
   plan: PlanHead;
   day: ReviewDay;
   name: string;
-  onClose: () => void;
 }
 
 /** A day's hours and its note, which a draft lets the manager change. */
-export function DaySheet({ plan, day, name, onClose }: DaySheetProps): ReactElement {
+export function DaySheet({ plan, day, name, ...open }: DaySheetProps): ReactElement {
   const { t } = useTranslation('shifts');
   const noting = useWrite('noteShiftDay');
   const withHours = (times: string, from: string | null, to: string | null): string =>
     from && to ? t('day.withHours', { times, hours: durationText(from, to) }) : times;
   const worked = (run: WorkedTimes): string => withHours(workedText(run), run.firstIn, run.lastOut);
 
-  const sheet = { visible: true, onClose, title: name, subtitle: longDate(day.date) };
+  const sheet = { ...open, title: name, subtitle: longDate(day.date) };
   const hours = (
     <RowCard>
       <DetailRow

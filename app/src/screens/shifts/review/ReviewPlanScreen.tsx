@@ -1,6 +1,6 @@
 import { mayFinalizePlan, personDayKey, type ReviewDay } from '@sitehand/core';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -31,7 +31,9 @@ export function ReviewPlanScreen(): ReactElement {
   const choice = usePlanChoice('review');
   const reviewing = useReview(choice);
   const [now, largeText, cramped] = [useNow(), useLargeText(), useCramped()];
-  const [openDay, setOpenDay] = useState<ReviewDay>();
+  // The last day's sheet stays mounted, so that a stray tap beside it loses no half-written note.
+  const [detail, setDetail] = useState<{ day: ReviewDay; visible: boolean }>();
+  const openDay = useCallback((day: ReviewDay) => setDetail({ day, visible: true }), [setDetail]);
   const [finalizing, setFinalizing] = useState(false);
   const [transferred, setTransferred] = useState(0);
   const { read, review, filter, setFilter, nameOf, shown } = reviewing;
@@ -99,7 +101,7 @@ export function ReviewPlanScreen(): ReactElement {
             name={nameOf(day)}
             selected={isDraft ? reviewing.isSelected(day) : undefined}
             onToggle={reviewing.toggle}
-            onOpen={setOpenDay}
+            onOpen={openDay}
           />
         )}
         header={
@@ -116,12 +118,13 @@ export function ReviewPlanScreen(): ReactElement {
         }
       />
       {isDraft && <TransferBar {...reviewing} planId={review.id} onDone={setTransferred} />}
-      {review && openDay && (
+      {review && detail && (
         <DaySheet
+          key={`${personDayKey(detail.day)} ${detail.day.note}`}
+          {...detail}
           plan={review}
-          day={openDay}
-          name={nameOf(openDay)}
-          onClose={() => setOpenDay(undefined)}
+          name={nameOf(detail.day)}
+          onClose={() => setDetail({ ...detail, visible: false })}
         />
       )}
       {isDraft && finalizing && (

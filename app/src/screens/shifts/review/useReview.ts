@@ -8,7 +8,7 @@ import {
 } from '@sitehand/core';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useRead, type Read } from '../../../hooks';
-import { isWorthSaving, type PlanChoice } from '../usePlanChoice';
+import { wholeMonth, type PlanChoice } from '../usePlanChoice';
 
 export const lapses = ['late', 'earlyLeave', 'absent'] as const;
 export type Lapse = (typeof lapses)[number];
@@ -37,7 +37,7 @@ function passes(day: ReviewDay, filter: DayFilter): boolean {
 /** A month's review, narrowed to the days that the manager asks for, and those selected in it. */
 export function useReview({ month, plans, planOf }: PlanChoice): Reviewing {
   const id = planOf(month)?.id;
-  const read = useRead('reviewShiftPlan', id ? { id } : null, { save: isWorthSaving });
+  const read = useRead('reviewShiftPlan', id ? { id } : null, wholeMonth);
   const review = read.data;
   const [filter, setFilter] = useState<DayFilter>('mismatched');
   const [query, setQuery] = useState('');
