@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Parts } from './parts.ts';
 
 export interface Job {
@@ -8,21 +9,17 @@ export interface Job {
   finish?: () => Promise<void>;
 }
 
-/** Runs the job unless another process is running it. */
-async function runAlone({ db }: Parts, job: Job): Promise<void> {
-  const client = await db.$client.connect();
-  let failed = true;
-  try {
-    const lock = await client.query('select where pg_try_advisory_lock(hashtext($1))', [job.name]);
-    if (lock.rowCount) {
-      await job.run();
-      await client.query('select pg_advisory_unlock(hashtext($1))', [job.name]);
-    }
-    failed = false;
-  } finally {
-    // After a failure the connection is closed, which frees the lock whatever state it is in.
-    client.release(failed);
-  }
+/**
+ * Runs the job unless another process is running it. The lock is a transaction's, which the database
+ * soon ends if this process vanishes. A session's lock would hold the job up for hours.
+ */
+function runAlone({ db }: Parts, job: Job): Promise<void> {
+  return db.transaction(async (tx) => {
+    const lock = await tx.execute(
+      sql`select where pg_try_advisory_xact_lock(hashtext(${job.name}))`,
+    );
+    if (lock.rowCount) await job.run();
+  });
 }
 
 /** Runs the job now and then periodically. Gives the function that stops it. */

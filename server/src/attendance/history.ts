@@ -1,24 +1,31 @@
 import type { Paged } from '@sitehand/core';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.ts';
-import { below, pageOf, type PageRequest } from '../db/paging.ts';
+import { pageOf, type PageRequest } from '../db/paging.ts';
 import { attendanceRecords, type AttendanceRow } from './tables.ts';
 
-export async function recordsOf(
+const { seq } = attendanceRecords;
+const mine = eq(attendanceRecords.userId, sql.placeholder('userId'));
+
+export function prepareRecords(
   db: Database,
-  userId: string,
-  { cursor, limit }: PageRequest,
-): Promise<Paged<AttendanceRow>> {
-  const rows = await db
+): (userId: string, page: PageRequest) => Promise<Paged<AttendanceRow>> {
+  const query = db
     .select()
     .from(attendanceRecords)
-    .where(and(eq(attendanceRecords.userId, userId), below(attendanceRecords.seq, cursor)))
-    .orderBy(desc(attendanceRecords.seq))
-    .limit(limit + 1);
-  return pageOf(rows, limit, (last) => last.seq);
+    .where(and(mine, sql`${seq} < ${sql.placeholder('cursor')}::bigint`))
+    .orderBy(desc(seq))
+    .limit(sql.placeholder('rows'))
+    .prepare('attendance_page');
+  return async (userId, { cursor = Number.MAX_SAFE_INTEGER, limit }) =>
+    pageOf(await query.execute({ userId, cursor, rows: limit + 1 }), limit, (last) => last.seq);
 }
 
-export async function lastRecordOf(db: Database, userId: string): Promise<AttendanceRow | null> {
-  const { items } = await recordsOf(db, userId, { limit: 1 });
-  return items[0] ?? null;
+export function prepareLastRecord(db: Database): (userId: string) => Promise<AttendanceRow | null> {
+  const query = db
+    .select()
+    .from(attendanceRecords)
+    .where(and(mine, sql`${seq} = (select max(seq) from attendance_records where ${mine})`))
+    .prepare('last_attendance');
+  return async (userId) => (await query.execute({ userId }))[0] ?? null;
 }

@@ -1,6 +1,6 @@
 import type { Checked, Output } from '@sitehand/core';
 import { and, eq } from 'drizzle-orm';
-import { profileOf } from '../directory/profile.ts';
+import type { ProfileOf } from '../directory/profile.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Parts } from '../parts.ts';
 import { tryPassword } from './password-check.ts';
@@ -12,6 +12,7 @@ const invalidCredentials = (): HttpError =>
 
 export async function signIn(
   parts: Parts,
+  profileOf: ProfileOf,
   { username, password }: Checked<'signIn'>,
 ): Promise<Output<'signIn'>> {
   const matched = await tryPassword(parts.db, username, password);
@@ -27,5 +28,5 @@ export async function signIn(
     if (!current) throw invalidCredentials();
     return startSession(tx, current.userId, parts.clock.now());
   });
-  return { accessToken, user: await profileOf(parts, matched.userId) };
+  return { accessToken, user: await profileOf(matched.userId) };
 }

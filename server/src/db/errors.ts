@@ -8,8 +8,13 @@ export function causeOf(error: unknown): Cause {
   return cause instanceof Error ? cause : new Error(String(cause));
 }
 
+export class SilenceError extends Error {
+  readonly code = 'ETIMEDOUT';
+  override readonly message = 'The database has stopped answering';
+}
+
 // Classes 08, 53 and 57 are PostgreSQL's lost connection, lack of resources and shutdown.
-const outageCode = /^(08|53|57|25P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+const outageCode = /^(08|53|57|25P03|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)|ENOTFOUND|EAI_AGAIN)/;
 // The driver gives these no code.
 const outageMessage = /^(Connection terminated|timeout exceeded|Query read timeout)|not queryable$/;
 

@@ -5,7 +5,10 @@ import type { Queryable } from '../db/database.ts';
 // The rule itself is in the SQL functions, which the administrators' setup_problems view shares.
 
 /** A condition: the person supervises this unit or one above it. */
-export function isManagedBy(unitId: SQLWrapper | string, personId: string): SQL<boolean> {
+export function isManagedBy(
+  unitId: SQLWrapper | string,
+  personId: SQLWrapper | string,
+): SQL<boolean> {
   return sql`${unitId} in (select managed_units(${personId}))`;
 }
 

@@ -7,7 +7,7 @@ import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
 import { managersOf } from './managers.ts';
 import { alphabetical } from './name-order.ts';
-import { profileOf } from './profile.ts';
+import { prepareProfile } from './profile.ts';
 import { categories, facilities, products, units, users, warehouses } from './tables.ts';
 
 interface Unordered<Row> {
@@ -31,13 +31,14 @@ async function byName<Row>(
 
 export function directoryRoutes(parts: Parts): Routes<'directory'> {
   const { db } = parts;
+  const profileOf = prepareProfile(parts);
   const product = {
     ...getTableColumns(products),
     criticalLevel: sql<string>`trim_scale(${products.criticalLevel})`,
   };
 
   return {
-    getMe: ({ actor }) => profileOf(parts, actor.id),
+    getMe: ({ actor }) => profileOf(actor.id),
     listUnits: ({ input }) =>
       byName(db.select({ id: units.id, name: units.name }).from(units), units, input),
     listFacilities: ({ input }) =>

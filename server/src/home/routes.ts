@@ -1,5 +1,5 @@
 import { preparePendingApprovals } from '../approvals/lists.ts';
-import { lastRecordOf } from '../attendance/history.ts';
+import { prepareLastRecord } from '../attendance/history.ts';
 import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
 import { isOnApprovedLeave } from '../requests/leave-between.ts';
@@ -10,6 +10,7 @@ import { prepareOrdersOnHome } from '../work-orders/home.ts';
 
 export function homeRoutes(parts: Parts): Routes<'home'> {
   const { db } = parts;
+  const lastRecordOf = prepareLastRecord(db);
   const pendingApprovalsOf = preparePendingApprovals(db);
   const currentShift = prepareCurrentShift(parts, isOnApprovedLeave);
   const ordersOnHome = prepareOrdersOnHome(db);
@@ -17,7 +18,7 @@ export function homeRoutes(parts: Parts): Routes<'home'> {
   const criticalCount = prepareCriticalCount(db);
   return {
     getHome: async ({ actor }) => ({
-      lastRecord: await lastRecordOf(db, actor.id),
+      lastRecord: await lastRecordOf(actor.id),
       pendingApprovals: await pendingApprovalsOf(actor),
       ...(await ordersOnHome(actor)),
       openRequests: await openRequestsOf(actor),

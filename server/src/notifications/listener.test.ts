@@ -53,7 +53,7 @@ test('a listener that dies in silence is noticed, and what it missed is delivere
 
   expect((await answer).body.cursor).toBe(1);
   expect(listenerSocket.destroyed).toBe(true);
-  expect(world.logLines.join()).toMatch(/Query read timeout.*not listening for notifications/);
+  expect(world.logLines.join()).toMatch(/stopped answering.*no connection to the database/);
 });
 
 test('a stopping server answers its held pulls and does not cut them off', async () => {
