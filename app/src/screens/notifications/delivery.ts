@@ -8,7 +8,7 @@ import type { State } from '../../redux/store';
 import type { Services } from '../../services';
 import type { Unsubscribe } from '../../services/device';
 import { alertsFor } from './alerts-for';
-import { targets } from './targets';
+import { targetOf } from './targets';
 
 const signInAlertId = 'sign-in';
 
@@ -29,7 +29,7 @@ export function deliverAlerts(store: Store<State>, { device, push, systemAlerts 
       store.dispatch(alertsQueued(unread));
       device.vibrate();
     }
-    const concerned = items.flatMap((item) => targets[item.targetType]?.areas ?? []);
+    const concerned = items.flatMap((item) => targetOf(item)?.areas ?? []);
     store.dispatch(refreshAreas(['home', 'notifications', ...new Set(concerned)]));
   }
 

@@ -13,7 +13,7 @@ interface Target {
 }
 
 /** For each kind of record that an alert can be about. */
-export const targets: Partial<Record<Notice['targetType'], Target>> = {
+const targets: Record<Notice['targetType'], Target> = {
   product: {
     screen: (productId) => ({ name: 'StockInquiry', params: { productId } }),
     areas: ['stock'],
@@ -31,3 +31,8 @@ export const targets: Partial<Record<Notice['targetType'], Target>> = {
     areas: ['workOrders', 'requests'],
   },
 };
+
+/** None for a kind that a newer server has and this app lacks. */
+export function targetOf({ targetType }: Pick<Notice, 'targetType'>): Target | undefined {
+  return targets[targetType];
+}

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { useMe, useStoreDispatch } from '../../hooks';
 import type { AlertLink } from '../../services/system-alerts';
 import { markRead } from './mark-read';
-import { targets, type Destination } from './targets';
+import { targetOf, type Destination } from './targets';
 
 const list: Destination = { name: 'Notifications', params: undefined };
 
@@ -19,7 +19,7 @@ export function useOpenAlert(): (link: AlertLink) => void {
     ({ userId, about }) => {
       if (userId !== myId) return;
       if (about) void dispatch(markRead({ id: about.id }));
-      const { name, params } = (about && targets[about.targetType]?.screen(about.targetId)) ?? list;
+      const { name, params } = (about && targetOf(about)?.screen(about.targetId)) ?? list;
       const current = navigation?.getCurrentRoute();
       if (current?.name === name && shallowEqual(current.params, params)) return;
       Keyboard.dismiss();
