@@ -8,6 +8,7 @@ import { clientOf, startOperatorFor } from '../operator/wiring.ts';
 import { approvalScenes } from './approvals.ts';
 import { attendanceScenes } from './attendance.ts';
 import { entriesOf, seedDirectory } from './directory.ts';
+import { notificationScenes } from './notifications.ts';
 import { requestScenes } from './requests.ts';
 import type { Demo, Scene } from './scene.ts';
 import { shiftScenes } from './shifts.ts';
@@ -18,6 +19,7 @@ const areas: ((demo: Demo) => Scene[] | Promise<Scene[]>)[] = [
   // Each area's history, which is played through the real API.
   approvalScenes,
   attendanceScenes,
+  notificationScenes,
   requestScenes,
   stockScenes,
   workOrderScenes,

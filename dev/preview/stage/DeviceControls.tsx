@@ -6,6 +6,9 @@ export function DeviceControls({ handset, expireSignIn }: PhoneControls): ReactE
   const now = useSyncExternalStore(handset.watch, handset.get);
   return (
     <>
+      <button className="wide" onClick={() => handset.set({ inForeground: !now.inForeground })}>
+        {now.inForeground ? 'Put the app in the background' : 'Bring the app back'}
+      </button>
       <Choices
         title="Position"
         labels={{
@@ -61,9 +64,6 @@ export function DeviceControls({ handset, expireSignIn }: PhoneControls): ReactE
         value={now.channel}
         onChange={(channel) => handset.set({ channel })}
       />
-      <button className="wide" onClick={() => handset.set({ inForeground: !now.inForeground })}>
-        {now.inForeground ? 'Put the app in the background' : 'Bring the app back'}
-      </button>
       <button className="wide" onClick={() => void expireSignIn()}>
         Expire my sign-in
       </button>
