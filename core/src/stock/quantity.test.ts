@@ -53,8 +53,8 @@ test.each([
 
 test("three digits after the phone's own mark are decimals; after the other mark they are not guessed", () => {
   expect([read('1.250', '.'), read('1,250', ',')]).toEqual(['1.25', '1.25']);
-  expect(read('1,250', '.')).toBe('“,” could be a thousands separator. Enter 1250 or 1.250');
-  expect(read('1.250', ',')).toBe('“.” could be a thousands separator. Enter 1250 or 1,250');
+  expect(read('1,250', '.')).toBe('“,” could be a thousands separator. Enter 1250 or 1.25');
+  expect(read('1.250', ',')).toBe('“.” could be a thousands separator. Enter 1250 or 1,25');
 });
 
 const anyQuantity = fc

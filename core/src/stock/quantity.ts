@@ -49,7 +49,7 @@ export function readQuantity(typed: string, ownMark: string): Ruling<{ qty: stri
   const qty = Big(`0${whole.replace(/ /g, '')}.${decimals}0`);
   if (mark !== ownMark && /^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
     return wrong(
-      `“${mark}” could be a thousands separator. Enter ${whole}${decimals} or ${whole}${ownMark}${decimals}`,
+      `“${mark}” could be a thousands separator. Enter ${whole}${decimals} or ${showQuantity(qty.toFixed(), ownMark)}`,
     );
   }
   if (qty.eq(0)) return wrong('The quantity must be above 0');

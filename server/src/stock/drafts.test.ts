@@ -88,7 +88,7 @@ test.each([
   [receiptOf('0'), 'The quantity must be above 0'],
   [receiptOf(0.1 + 0.2), 'Use at most 3 decimals'],
   [receiptOf('1000000000'), 'The quantity must be under 1 000 000 000'],
-  [receiptOf('1,250'), '“,” could be a thousands separator. Enter 1250 or 1.250'],
+  [receiptOf('1,250'), '“,” could be a thousands separator. Enter 1250 or 1.25'],
   [receiptOf('NaN'), 'Enter a number, such as 12 or 2.5'],
   [receiptOf('1', { id: randomUUID() }), 'Line 1: there is no such product'],
   [{ ...receiptOf('1'), counterparty: ' ' }, 'Counterparty is required'],
