@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LevelBar, ListRow, Tappable, Typography } from '../../components';
+import { LevelBar, ListRow, Tappable } from '../../components';
+import { Figure } from './Figure';
 import { useQuantities } from './useQuantities';
 
 export function CriticalRow({
@@ -24,11 +25,7 @@ export function CriticalRow({
         dense
         title={product.name}
         subtitle={withWarehouse ? `${warehouseName} · ${level}` : level}
-        trailing={
-          <Typography weight="bold" color="bad">
-            {amount(onHand, product.unit)}
-          </Typography>
-        }
+        trailing={<Figure value={amount(onHand, product.unit)} color="bad" />}
       />
       <LevelBar fraction={Number(onHand) / Number(product.criticalLevel)} color="bad" />
     </Tappable>

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { StockMovement } from '@sitehand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, IconDisc, ListRow, Typography } from '../../../components';
+import { IconDisc, ListRow } from '../../../components';
 import { useFacilityTime } from '../../../hooks';
+import { Figure } from '../Figure';
 import { slipLooks, slipTitle } from '../slip-looks';
 import { useQuantities } from '../useQuantities';
 
@@ -27,14 +28,11 @@ export function MovementRow({ movement, opensSlip }: MovementRowProps): ReactEle
       title={slipTitle(slipType, slipNumber)}
       subtitle={`${warehouseName} · ${clock.daysAgo(at) === 0 ? clock.dayAndTime(at) : clock.day(at)}`}
       trailing={
-        <Column>
-          <Typography weight="bold" align="right" color={adds ? 'good' : 'ink'}>
-            {adds ? `+${number(delta)}` : number(delta)}
-          </Typography>
-          <Typography variant="caption" align="right" color="soft">
-            {t('inquiry.balance', { qty: number(balanceAfter) })}
-          </Typography>
-        </Column>
+        <Figure
+          value={adds ? `+${number(delta)}` : number(delta)}
+          color={adds ? 'good' : 'ink'}
+          note={t('inquiry.balance', { qty: number(balanceAfter) })}
+        />
       }
       onPress={opensSlip ? () => navigation.navigate('Slip', { id: slipId }) : undefined}
     />

@@ -1,29 +1,53 @@
+import type { Product } from '@sitehand/core';
 import PackageSearch from 'lucide-react-native/icons/package-search';
-import type { ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, PageList, RowCard } from '../../../components';
+import { EmptyState, ListRow, PageList, RowCard, TextButton } from '../../../components';
 import { useProductSearch } from '../useProductSearch';
 
-export function ProductList({
-  query,
-  onOpen,
-}: {
-  query: string;
+interface Opening {
   onOpen: (productId: string) => void;
-}): ReactElement {
+}
+
+// Drawing rows costs far more than finding them, so each search draws one screenful.
+const firstShown = 8;
+
+const ProductRow = memo(function ProductRow({ product, onOpen }: Opening & { product: Product }) {
+  return (
+    <RowCard>
+      <ListRow
+        chevron
+        title={product.name}
+        subtitle={product.code}
+        onPress={() => onOpen(product.id)}
+      />
+    </RowCard>
+  );
+});
+
+export function ProductList({ query, onOpen }: Opening & { query: string }): ReactElement {
   const { t } = useTranslation('stock');
-  const { read, found } = useProductSearch(query);
+  const [shownInFull, setShownInFull] = useState<string>();
+  const { read, best, more } = useProductSearch(
+    query,
+    shownInFull === query ? Infinity : firstShown,
+  );
   const why = query.trim() ? 'noMatch' : 'noProducts';
   return (
     <PageList
       read={read}
-      items={found}
-      keyOf={({ id }) => id}
-      renderItem={({ id, name, code }) => (
-        <RowCard>
-          <ListRow chevron title={name} subtitle={code} onPress={() => onOpen(id)} />
-        </RowCard>
-      )}
+      items={best.map((product, place) => ({ product, place }))}
+      // By place, so that the next search only changes the rows' text.
+      keyOf={({ place }) => String(place)}
+      renderItem={({ product }) => <ProductRow product={product} onOpen={onOpen} />}
+      footer={
+        more > 0 ? (
+          <TextButton
+            label={t('search.showMore', { count: more })}
+            onPress={() => setShownInFull(query)}
+          />
+        ) : undefined
+      }
       empty={
         <EmptyState
           glyph={PackageSearch}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Page, PageHeader, SearchField } from '../../../components';
@@ -15,13 +15,17 @@ export function StockInquiryScreen({
   // A search ends when the screen is pointed at a product, by a tap here or by an alert.
   const [search, setSearch] = useState({ text: '', params });
   const query = search.params === params ? search.text : '';
+  const shownId = params?.productId;
 
-  function open(productId: string): void {
-    Keyboard.dismiss();
-    // The first product gets a screen of its own, so that Back returns to the results.
-    if (params?.productId) navigation.setParams({ productId });
-    else navigation.push('StockInquiry', { productId });
-  }
+  const open = useCallback(
+    (productId: string) => {
+      Keyboard.dismiss();
+      // The first product gets a screen of its own, so that Back returns to the results.
+      if (shownId) navigation.setParams({ productId });
+      else navigation.push('StockInquiry', { productId });
+    },
+    [navigation, shownId],
+  );
 
   return (
     <Page>
@@ -33,8 +37,8 @@ export function StockInquiryScreen({
           onChangeText={(text) => setSearch({ text, params })}
         />
       </View>
-      {params?.productId && !query ? (
-        <ProductStock key={params.productId} productId={params.productId} />
+      {shownId && !query ? (
+        <ProductStock key={shownId} productId={shownId} />
       ) : (
         <ProductList query={query} onOpen={open} />
       )}

@@ -39,8 +39,8 @@ export function AddProduct({ form, onAdd, onNeedsRoom }: AddProductProps): React
   const { amount } = useQuantities();
   const { warehouseId, lines } = form.values;
   const [query, setQuery] = useState('');
-  const { read, found, narrowed } = useProductSearch(query);
-  const shown = narrowed ? found.slice(0, mostShown) : [];
+  const { read, best, more, narrowed } = useProductSearch(query, mostShown);
+  const shown = narrowed ? best : [];
   const onHand = useOnHand(
     warehouseId,
     shown.map(({ id }) => id),
@@ -84,9 +84,7 @@ export function AddProduct({ form, onAdd, onNeedsRoom }: AddProductProps): React
       ) : (
         <FieldError message={form.errorAt('lines')} />
       )}
-      {narrowed && found.length > mostShown && (
-        <Remark>{t('search.more', { count: found.length - mostShown })}</Remark>
-      )}
+      {narrowed && more > 0 && <Remark>{t('search.more', { count: more })}</Remark>}
     </Column>
   );
 }

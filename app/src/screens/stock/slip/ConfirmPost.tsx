@@ -5,7 +5,7 @@ import { slipLooks } from '../slip-looks';
 import { LineList } from './LineList';
 import type { SlipForm } from './useSlipForm';
 
-const mostShown = 4;
+const mostShown = 3;
 
 /** Shows the quantities as they were understood, before they become permanent. */
 export function ConfirmPost({

@@ -1,7 +1,8 @@
 import { isCriticalStock, type SlipLine } from '@sitehand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, ListRow, RowCard, Typography } from '../../../components';
+import { ListRow, RowCard } from '../../../components';
+import { Figure } from '../Figure';
 import { useQuantities } from '../useQuantities';
 
 interface LineListProps {
@@ -24,18 +25,17 @@ export function LineList({ lines, onOpen }: LineListProps): ReactElement {
             subtitle={product.code}
             onPress={onOpen && (() => onOpen(product.id))}
             trailing={
-              <Column>
-                <Typography weight="bold" align="right">
-                  {amount(qty, product.unit)}
-                </Typography>
-                {!!balanceAfter && (
-                  <Typography variant="caption" align="right" color={critical ? 'bad' : 'soft'}>
-                    {t(critical ? 'critical.balance' : 'inquiry.balance', {
-                      qty: number(balanceAfter),
-                    })}
-                  </Typography>
-                )}
-              </Column>
+              <Figure
+                value={amount(qty, product.unit)}
+                note={
+                  balanceAfter
+                    ? t(critical ? 'critical.balance' : 'inquiry.balance', {
+                        qty: number(balanceAfter),
+                      })
+                    : undefined
+                }
+                noteColor={critical ? 'bad' : 'soft'}
+              />
             }
           />
         );
