@@ -157,3 +157,21 @@ test('a delivery that said too much is corrected by a return to which it lends i
   shows('Alex Morgan, Maintenance');
   expect(phone.outcome()).toEqual({ slips: 2, onHand: '17' });
 });
+
+test('the catalogue is searched offline after a restart, and leaves the phone at sign-out', async () => {
+  const phone = await startDelivery('3');
+  await phone.set({ network: 'offline' });
+  await phone.launch();
+  await press('Warehouse');
+  await press(/^Stock inquiry/);
+  await type('Search by name or code', 'lb 1');
+  await settle();
+  shows('Gear oil');
+
+  await press('Back');
+  await press('Back');
+  await press('Profile');
+  await press('Sign out');
+  await press('Yes, sign out');
+  expect([...phone.memory.values()].join()).not.toContain('Gear oil');
+});

@@ -24,16 +24,11 @@ export function SlipScreen({ route }: ScreenProps<'Slip'>): ReactElement {
   const read = useRead('getSlip', route.params);
   // A draft waits for the server before it settles for the phone's copy. From then on the form
   // stays, whatever becomes of the draft.
-  const [opened, setOpened] = useState<Slip>();
-  if (!opened && read.data && (read.data.status === 'posted' || !read.fetching))
-    setOpened(read.data);
+  const [draft, setDraft] = useState<Slip>();
+  if (!draft && read.data?.status === 'draft' && !read.fetching) setDraft(read.data);
 
-  if (opened)
-    return opened.status === 'posted' ? (
-      <PostedPage slip={opened} />
-    ) : (
-      <SlipInHand start={opened} />
-    );
+  if (draft) return <SlipInHand start={draft} />;
+  if (read.data?.status === 'posted') return <PostedPage slip={read.data} />;
   return (
     <Page>
       <PageHeader title={t('slips.one')} />
