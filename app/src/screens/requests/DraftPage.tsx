@@ -21,11 +21,13 @@ import type { DraftForm } from './useDraftForm';
 interface DraftPageProps {
   draft: DraftForm;
   button: Pick<ButtonProps, 'label' | 'disabled'>;
+  /** Names a problem that the form shows at its end. Each new one is scrolled into view. */
+  problem: string | undefined;
   children: ReactNode;
 }
 
 /** What surrounds the fields of either form. */
-export function DraftPage({ draft, button, children }: DraftPageProps): ReactElement {
+export function DraftPage({ draft, button, problem, children }: DraftPageProps): ReactElement {
   const { t } = useTranslation('requests');
   const navigation = useNavigation();
   const focused = useIsFocused();
@@ -36,6 +38,11 @@ export function DraftPage({ draft, button, children }: DraftPageProps): ReactEle
   useEffect(() => {
     if (sent && focused) navigation.dispatch(StackActions.replace('Request', sent));
   }, [focused, navigation, sent]);
+
+  useEffect(() => {
+    // A frame later, once it has been laid out.
+    if (problem) requestAnimationFrame(() => scroll.current?.scrollToEnd());
+  }, [problem]);
 
   function submit(): void {
     Keyboard.dismiss();

@@ -45,7 +45,11 @@ export function LeaveForm({ draft }: { draft: DraftForm }): ReactElement {
   );
 
   return (
-    <DraftPage draft={draft} button={{ label: t('leave.submit'), disabled: !approver }}>
+    <DraftPage
+      draft={draft}
+      button={{ label: t('leave.submit'), disabled: !approver }}
+      problem={approver ? undefined : error?.code}
+    >
       <DateTimeFields
         mode="date"
         fields={[

@@ -19,9 +19,10 @@ export function ServiceForm({ draft }: { draft: DraftForm }): ReactElement {
   const description = useRef<TextInput>(null);
   const locked = form.isSubmitting;
   const disabled = uploads.failures.length > 0 || !!picker.preparing;
+  const problem = picker.problem?.message ?? uploads.failures[0]?.file.id;
 
   return (
-    <DraftPage draft={draft} button={{ label: t('form.submit'), disabled }}>
+    <DraftPage draft={draft} button={{ label: t('form.submit'), disabled }} problem={problem}>
       <Select
         {...namedField(form.field('facilityId'), facilities.data?.items ?? [facility])}
         label={t('fields.facility')}

@@ -28,7 +28,7 @@ export function UploadFailures({ uploads }: { uploads: Uploads }): ReactElement 
     <Callout
       glyph={CloudAlert}
       title={t(`uploads.failed.${kind}`, { count: failures.length })}
-      message={[...new Set(failures.map(causeOf)), t('draft.safe')].join(' ')}
+      message={[...new Set(failures.map(causeOf)), t('draft.safe')].join('\n')}
       action={
         worthRetrying.length > 0 && (
           <Button
