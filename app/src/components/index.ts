@@ -15,7 +15,6 @@ export * from './basics/ToolTile';
 export * from './basics/Typography';
 export * from './controls/Button';
 export * from './controls/Chips';
-export * from './controls/DateTimeFields';
 export * from './controls/FormField';
 export * from './controls/PasswordField';
 export * from './controls/RoundButton';

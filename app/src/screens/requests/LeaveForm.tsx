@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Callout,
-  DateTimeFields,
   flexible,
   FormField,
   Icon,
@@ -17,6 +16,7 @@ import {
 } from '../../components';
 import { useRead } from '../../hooks';
 import { ApproverRow } from './ApproverRow';
+import { DateFields } from './DateFields';
 import { DraftPage } from './DraftPage';
 import type { DraftForm } from './useDraftForm';
 import { WeekStrip } from './WeekStrip';
@@ -50,8 +50,7 @@ export function LeaveForm({ draft }: { draft: DraftForm }): ReactElement {
       button={{ label: t('leave.submit'), disabled: !approver }}
       problem={approver ? undefined : error?.code}
     >
-      <DateTimeFields
-        mode="date"
+      <DateFields
         fields={[
           {
             label: t('fields.start'),

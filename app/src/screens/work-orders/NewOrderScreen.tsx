@@ -12,6 +12,7 @@ import {
   Callout,
   FormField,
   LeaveGuard,
+  namedField,
   Page,
   PageHeader,
   PageScroll,
@@ -22,7 +23,7 @@ import { useMe, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNewOrderForm } from './useNewOrderForm';
 
-type PickProps = PickerProps<string> & { label: string; placeholder: string; error?: string };
+type PickProps = PickerProps<string> & { label: string };
 
 export function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>): ReactElement {
   const { t } = useTranslation('workOrders');
@@ -38,15 +39,8 @@ export function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>): ReactEl
     if (created) navigation.replace('WorkOrder', { id });
   }, [created, id, navigation]);
 
-  function pick(name: 'category' | 'unit' | 'facility', from: Named[] = []): PickProps {
-    const { onChangeText, ...field } = form.field(`${name}Id`);
-    return {
-      ...field,
-      onChange: onChangeText,
-      label: t(`fields.${name}`),
-      placeholder: t('new.choose'),
-      choices: from.map((each) => ({ value: each.id, label: each.name })),
-    };
+  function pick(name: 'category' | 'unit' | 'facility', from?: Named[]): PickProps {
+    return { ...namedField(form.field(`${name}Id`), from), label: t(`fields.${name}`) };
   }
 
   function submit(): void {

@@ -1,24 +1,12 @@
 import type { WorkOrder } from '@sitehand/core';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Column,
-  flexible,
-  Grid,
-  Icon,
-  MediaGallery,
-  Row,
-  Typography,
-} from '../../components';
-import { useLargeText, useMe } from '../../hooks';
+import { Card, Column, Grid, MediaGallery, RecordHeading, Typography } from '../../components';
+import { useLargeText } from '../../hooks';
 
 export function OrderFacts({ order }: { order: WorkOrder }): ReactElement {
   const { t } = useTranslation('workOrders');
   const { facility, requester } = order;
-  const elsewhere = facility.id !== useMe().facility.id;
-  const place = [elsewhere && facility.name, order.locationText].filter(Boolean).join(', ');
   const facts = [
     [t('fields.category'), order.category.name],
     [t('fields.unit'), order.unit.name],
@@ -28,22 +16,7 @@ export function OrderFacts({ order }: { order: WorkOrder }): ReactElement {
 
   return (
     <>
-      <Column gap="xs">
-        <Typography role="heading" variant="title">
-          {order.title}
-        </Typography>
-        {!!place && (
-          <Row gap="xs">
-            <Icon glyph={MapPin} size={16} color="good" />
-            <Typography weight="medium" style={flexible.shrink}>
-              {place}
-            </Typography>
-          </Row>
-        )}
-        <Typography selectable color="soft">
-          {order.description}
-        </Typography>
-      </Column>
+      <RecordHeading {...order} />
       <MediaGallery media={order.media} />
       <Card>
         <Grid columns={useLargeText() ? 1 : 2}>
