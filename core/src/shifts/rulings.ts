@@ -1,16 +1,15 @@
 import { refuse, type Refusal, type Ruling } from '../refusal.ts';
+import { describeLeaveDates } from '../requests/leave.ts';
 import { addDays, addMonths, datesIn, overlaps, type WallClock } from './calendar.ts';
 import type { PlanHead, PlanReview } from './contract.ts';
 import type { PersonDay, ReviewDay } from './days.ts';
 import { shiftSpan, type PlanEntry } from './plan-entry.ts';
 
-const monthNames = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
 function nameOfDate(date: string): string {
-  return `${Number(date.slice(8))} ${monthNames[Number(date.slice(5, 7)) - 1]}`;
+  return describeLeaveDates({ leaveStart: date, leaveEnd: date }, date);
 }
 
-/** "Alex Morgan, 3 Dec: …", with the day beside it for a program to read. */
+/** "Alex Morgan, 3 December: …", with the day beside it for a program to read. */
 export function aboutDay(
   refusal: Refusal,
   fullName: string,

@@ -102,7 +102,7 @@ test('shifts may touch, and a run of them can be moved in one save', async () =>
   const june = await planFor('2026-06', ...both('08:00-08:00'));
 
   expect((await june.save(both('09:00-09:00')[0])).body.error).toMatchObject({
-    message: 'Alex Morgan, 1 Jun: This overlaps the shift of 2 Jun',
+    message: 'Alex Morgan, 1 June: This overlaps the shift of 2 June',
     userId: worker.id,
     date: '2026-06-01',
   });

@@ -163,8 +163,8 @@ test('a selection with a day that cannot be transferred is refused whole, naming
   const before = await june.review();
 
   for (const [date, message] of [
-    ['2026-06-02', 'Alex Morgan, 2 Jun: There is no clock-in to transfer'],
-    ['2026-06-03', 'Alex Morgan, 3 Jun: There is no clock-out to transfer'],
+    ['2026-06-02', 'Alex Morgan, 2 June: There is no clock-in to transfer'],
+    ['2026-06-03', 'Alex Morgan, 3 June: There is no clock-out to transfer'],
   ]) {
     expect(await june.transfer(worker, '2026-06-01', date)).toMatchObject({
       status: 422,

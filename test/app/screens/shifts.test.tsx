@@ -49,7 +49,7 @@ test("T4: a new month's first week is copied and typed; a failed save and a way 
   await press('Set shift');
   shows('Type a time such as 08:30');
   await type('Start', '530');
-  shows('This overlaps the shift of 2 Jan');
+  shows('This overlaps the shift of 2 January');
   await type('Start', '8.30');
   await type('End', '16');
   shows('23 h 30 min');

@@ -24,11 +24,11 @@ export const longDate = (date: string): string => calendarDay(date).format('dddd
 export const shortDate = (date: string): string => calendarDay(date).format('ddd D MMM');
 export const monthName = (month: string): string => calendarDay(month).format('MMMM YYYY');
 
-/** "8–14 February" or "28 Dec – 3 Jan" */
+/** A week: "8–14 February" or "28 Dec – 3 Jan" */
 export function datesText(first: string, last: string): string {
   const [from, to] = [calendarDay(first), calendarDay(last)];
   if (monthOf(first) !== monthOf(last)) return `${from.format('D MMM')} – ${to.format('D MMM')}`;
-  return `${first === last ? '' : `${from.date()}–`}${to.format('D MMMM')}`;
+  return `${from.date()}–${to.format('D MMMM')}`;
 }
 
 export function plannedText({ kind, start, end }: TypedDay): string {

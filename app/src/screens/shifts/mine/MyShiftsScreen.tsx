@@ -1,4 +1,5 @@
-import type { ReviewDay, ShiftLeave } from '@sitehand/core';
+import { useNavigation } from '@react-navigation/native';
+import { describeLeaveDates, type ReviewDay, type ShiftLeave } from '@sitehand/core';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,20 +13,29 @@ import {
   RowCard,
 } from '../../../components';
 import { Bell } from '../../notifications/Bell';
-import { datesText, monthName, totalText } from '../day-text';
+import { monthName, totalText } from '../day-text';
 import { Stepper } from '../Stepper';
 import { DayCard } from './DayCard';
 import { MonthGrid } from './MonthGrid';
 import { useMyShifts } from './useMyShifts';
 
-function LeaveRow({ leaveStart, leaveEnd, status, approverName }: ShiftLeave): ReactElement {
+function LeaveRow({
+  requestId,
+  leaveStart,
+  leaveEnd,
+  status,
+  approverName,
+}: ShiftLeave): ReactElement {
   const { t } = useTranslation('shifts');
+  const navigation = useNavigation();
   return (
     <RowCard>
       <ListRow
+        chevron
         leading={<IconDisc glyph={TreePalm} tone={status === 'approved' ? 'away' : 'neutral'} />}
-        title={t('mine.leave', { dates: datesText(leaveStart, leaveEnd) })}
+        title={t('mine.leave', { dates: describeLeaveDates({ leaveStart, leaveEnd }, leaveEnd) })}
         subtitle={t(`mine.${status}`, { name: approverName })}
+        onPress={() => navigation.navigate('Request', { id: requestId })}
       />
     </RowCard>
   );
