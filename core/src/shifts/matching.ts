@@ -12,7 +12,7 @@ import type { Stay } from './stays.ts';
 export type Dated<Value> = Value & { date: string };
 
 /** Time on site with the date that it counts for. Extra work is listed, and changes no badge. */
-export type Work = Dated<Stay> & { extra?: boolean };
+export type Work = Dated<Stay> & { extra?: boolean; settled?: boolean };
 
 const workedFromMs = 30 * minuteMs;
 const maxBreakMs = 90 * minuteMs;
@@ -95,13 +95,21 @@ export function matchStays(
  */
 export function keepSettled(work: readonly Work[], settled: Dated<Span>): Work[] {
   return work.flatMap((part) => {
-    if (part.date === settled.date || !overlaps(part, settled)) return part;
+    if (!overlaps(part, settled)) return part;
     const from = Math.max(part.from, settled.from);
     const to = Math.min(part.to, settled.to);
+    const extra = part.extra && part.date === settled.date;
     return [
       { ...part, to: from, outMissing: false },
-      { date: settled.date, from, to, outMissing: false },
+      { date: settled.date, from, to, outMissing: false, extra, settled: true },
       { ...part, from: to },
     ].filter((piece) => lengthOf(piece) > 0);
   });
+}
+
+/** A finalized day takes no more work, so what it left out is listed on an open date that it touches. */
+export function keepInSight(part: Work, isFinal: (date: string) => boolean, wall: WallClock): Work {
+  if (part.settled || part.outMissing || !isFinal(part.date)) return part;
+  const date = [part.from, part.to].map((at) => wall.readingAt(at).date).find((on) => !isFinal(on));
+  return date ? { ...part, date, extra: true } : part;
 }

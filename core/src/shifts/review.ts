@@ -1,6 +1,6 @@
 import { addDays, minuteMs, type WallClock } from './calendar.ts';
 import type { ReviewDay, WorkedTimes } from './days.ts';
-import { keepSettled, matchStays, type Work } from './matching.ts';
+import { keepInSight, keepSettled, matchStays, type Work } from './matching.ts';
 import {
   expectedOn,
   isoOf,
@@ -57,11 +57,12 @@ export interface PersonHistory {
   /** Oldest first. */
   records: readonly ClockEvent[];
   wall: WallClock;
+  isFinal?: (date: string) => boolean;
 }
 
 /** One person's planned against actual times, in order, for each date with an entry or work. */
 export function reviewPerson(
-  { userId, entries, records, wall }: PersonHistory,
+  { userId, entries, records, wall, isFinal = () => false }: PersonHistory,
   now: number,
 ): ReviewDay[] {
   const shifts = entries
@@ -75,6 +76,7 @@ export function reviewPerson(
   );
   const work = settled
     .reduce(keepSettled, matchStays(staysOf(records, shifts, now), shifts, wall))
+    .map((part) => keepInSight(part, isFinal, wall))
     .sort((a, b) => a.from - b.from || a.to - b.to);
 
   const days = new Map(entries.map((entry) => [entry.date, { entry, work: [] as Work[] }]));

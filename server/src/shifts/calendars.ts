@@ -33,7 +33,7 @@ const storedDay = {
 };
 
 function spanOf(from: string | null, to: string | null): Span | undefined {
-  return from && to ? { from: Date.parse(from), to: Date.parse(to) } : undefined;
+  return from && to && from <= to ? { from: Date.parse(from), to: Date.parse(to) } : undefined;
 }
 
 export function entryOf(day: Pick<ReviewDay, keyof typeof storedDay>): PlanEntry {
@@ -45,11 +45,13 @@ export function entryOf(day: Pick<ReviewDay, keyof typeof storedDay>): PlanEntry
 }
 
 function finalEntryOf(final: ReviewDay): CalendarEntry {
+  // A shift with no clock-out went to payroll up to its planned end.
+  const runs = [{ ...final, lastOut: final.lastOut ?? final.endsAt }, ...final.extraWork];
   return {
     ...entryOf(final),
     typed: typedUnder(final),
     approvedLeave: final.approvedLeave,
-    finalWork: [final, ...final.extraWork].flatMap((run) => spanOf(run.firstIn, run.lastOut) ?? []),
+    finalWork: runs.flatMap((run) => spanOf(run.firstIn, run.lastOut) ?? []),
     final,
   };
 }

@@ -132,6 +132,28 @@ test("a finalized month's last night is not counted again for a shift typed over
   expect(await july.day('2026-07-01')).toMatchObject({ firstIn: null });
 });
 
+test.each([
+  ['a night begun early', null, '23:10', '23:10'],
+  ['the second of two shifts on one clock-in', '16:00-00:00', '16:00', '00:00'],
+])(
+  'retyping the 1st does not lose %s to a finalized month',
+  async (_, lastShift, cameAt, inTime) => {
+    const { worker, planFor } = await addTeam(world);
+    await addRecords(world, worker, `2026-06-30 ${cameAt}`, '2026-07-01 08:00');
+    const june = await planFor(
+      '2026-06',
+      cell(worker, '2026-06-01', 'off'),
+      cell(worker, '2026-06-30', lastShift),
+    );
+    const july = await planFor('2026-07', cell(worker, '2026-07-01', '00:00-08:00'));
+    await june.finalize();
+
+    await july.save(cell(worker, '2026-07-01', 'off'));
+
+    expect((await july.day('2026-07-01')).extraWork).toMatchObject([{ inTime, outTime: '08:00' }]);
+  },
+);
+
 test('a save or transfer that races Finalize lands wholly before it or is refused', async () => {
   const { worker, planFor } = await addTeam(world);
   for (let round = 0; round < 12; round++) {

@@ -30,6 +30,14 @@ export function findPlan(db: Queryable, actor: Actor, at: PlanAddress): Promise<
   return db.select().from(shiftPlans).where(managedPlan(actor, at)).then(found);
 }
 
+export async function finalizedMonthsOf(db: Queryable, unitId: string): Promise<string[]> {
+  const plans = await db
+    .select({ month: shiftPlans.month })
+    .from(shiftPlans)
+    .where(and(eq(shiftPlans.unitId, unitId), eq(shiftPlans.status, 'finalized')));
+  return plans.map(({ month }) => month);
+}
+
 async function requireManaged(db: Queryable, actor: Actor, unitId: string): Promise<void> {
   if (!(await managedUnitIds(db, actor.id)).includes(unitId)) throw notFound('Unit');
 }

@@ -25,7 +25,7 @@ import {
 } from './calendars.ts';
 import { membersOf } from './members.ts';
 import type { PersonLeave, ShiftParts } from './parts.ts';
-import type { Draft } from './plans.ts';
+import { finalizedMonthsOf, type Draft } from './plans.ts';
 import { snapshotOf } from './snapshots.ts';
 import { shiftNotes, type PlanRow } from './tables.ts';
 import { wallClockOf } from './wall-clock.ts';
@@ -59,12 +59,13 @@ interface MonthFacts {
 async function readMonth(
   { db, clock, readLeave }: ShiftParts,
   userIds: string[],
-  month: string,
+  { unitId, month }: Pick<PlanRow, 'unitId' | 'month'>,
 ): Promise<MonthFacts> {
   const range = rangeOfMonth(month, marginDays);
   const calendarOf = await readCalendars(db, userIds, range);
   const leave = await readLeave(db, userIds, range);
   const records = await readRecords(db, userIds, range);
+  const finalized = await finalizedMonthsOf(db, unitId);
   const now = clock.now().getTime();
   layLeaveOver(calendarOf, leave, range);
 
@@ -75,7 +76,14 @@ async function readMonth(
     review(userId, timeZone) {
       const entries = [...calendarOf(userId).values()];
       const wall = wallClockOf(timeZone);
-      return reviewPerson({ userId, entries, records: records.get(userId) ?? [], wall }, now);
+      const isFinal = (date: string): boolean => {
+        const row = rowGoverning(date, calendarOf(userId));
+        return row ? !!row.final : finalized.includes(monthOf(date));
+      };
+      return reviewPerson(
+        { userId, entries, records: records.get(userId) ?? [], wall, isFinal },
+        now,
+      );
     },
   };
 }
@@ -86,7 +94,7 @@ export async function reviewDraft(
   { plan, members }: Draft,
 ): Promise<PlanReview> {
   const ids = members.map(({ id }) => id);
-  const { calendarOf, leave, review } = await readMonth(parts, ids, plan.month);
+  const { calendarOf, leave, review } = await readMonth(parts, ids, plan);
   const noted = await parts.db.select().from(shiftNotes).where(eq(shiftNotes.planId, plan.id));
   for (const { userId, date } of noted) {
     if (!calendarOf(userId).has(date)) calendarOf(userId).set(date, { userId, date, typed: null });
@@ -122,10 +130,10 @@ export async function reviewOf(
 
 export async function ownMonth(
   parts: ShiftParts,
-  { id, facility: { timeZone } }: Actor,
+  { id, unitId, facility: { timeZone } }: Actor,
   month = monthOf(wallClockOf(timeZone).readingAt(parts.clock.now().getTime()).date),
 ): Promise<Output<'getMyShifts'>> {
-  const { calendarOf, leave, review } = await readMonth(parts, [id], month);
+  const { calendarOf, leave, review } = await readMonth(parts, [id], { unitId, month });
   const days = review(id, timeZone)
     .filter(({ date }) => monthOf(date) === month)
     .flatMap((day) => {

@@ -26,7 +26,7 @@ interface DayCellProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A day in a grid. Not a Tappable, whose animation is too costly to draw hundreds of times. */
+/** A day in a grid. Over a hundred redraw at once, which a plain Pressable does a little faster. */
 export function DayCell({ look, style, ...pressable }: DayCellProps): ReactElement {
   const colors = usePalette();
   const { fill, border = fill } = look;
