@@ -16,6 +16,8 @@ export interface Route {
   answer?: 'created' | 'accepted' | 'file';
   /** The body is multipart, with one `file` beside the input's fields. */
   upload?: { maxMb: number };
+  /** Phones call it by themselves, so it gives way to the calls that people wait on. */
+  background?: true;
 }
 
 export type AreaContract = Record<string, Route>;

@@ -61,6 +61,7 @@ export const notificationsContract = {
     path: '/device-tokens',
     summary: "Tie a phone's token to this sign-in, taking it from any other",
     access: 'signedIn',
+    background: true,
     input: z.object({
       token: deviceToken,
       platform: exactText('Platform', 32).min(1, 'Platform is required'),
@@ -77,6 +78,7 @@ export const notificationsContract = {
     path: '/push/pull',
     summary: 'My notifications after a number, oldest first. Held open while there are none',
     access: 'signedIn',
+    background: true,
     input: z.object({
       token: deviceToken,
       after: countSchema,

@@ -6,6 +6,7 @@ import type { Parts } from '../parts.ts';
 import { HttpError } from './errors.ts';
 import type { Created, Routes, StoredFile } from './handler.ts';
 import { checkedInput, readJson } from './input.ts';
+import { createSlowLane } from './slow-lane.ts';
 import { receiveUpload } from './uploads.ts';
 
 type AnyHandler = (call: object) => Promise<unknown>;
@@ -13,10 +14,16 @@ type AnyHandler = (call: object) => Promise<unknown>;
 /** Serves the contract. Each call is admitted first, so that a stranger's body is never read. */
 export function mountRoutes(app: Express, parts: Parts, routes: Routes<Area>): void {
   const signedInActor = prepareSignInCheck(parts);
+  const slowLane = createSlowLane();
 
-  async function admit({ access }: Route, req: Request): Promise<Actor | undefined> {
+  async function admit(
+    { access, background }: Route,
+    req: Request,
+    res: Response,
+  ): Promise<Actor | undefined> {
     if (access === 'anyone') return undefined;
-    const actor = await signedInActor(req.headers.authorization);
+    const check = (): Promise<Actor> => signedInActor(req.headers.authorization);
+    const actor = await (background ? slowLane(res, check) : check());
     if (mayCall(access, actor.roles)) return actor;
     throw new HttpError(403, 'wrong_role', 'Your role does not allow this');
   }
@@ -27,7 +34,7 @@ export function mountRoutes(app: Express, parts: Parts, routes: Routes<Area>): v
     req: Request,
     res: Response,
   ): Promise<unknown> {
-    const actor = await admit(route, req);
+    const actor = await admit(route, req, res);
     const upload = route.upload && (await receiveUpload(parts.files, route.upload, req, res));
     try {
       if (!upload && hasBody(route)) await readJson(req, res);

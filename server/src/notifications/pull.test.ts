@@ -1,9 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { describe, expect, test, vi } from 'vitest';
 import { createApiClient } from '../../../app/adapters/http.ts';
 import { callerFor } from '../../../dev/caller.ts';
 import { worldForFile } from '../../../test/support/file-world.ts';
 import { fromOneTo, seqsOf, tell } from '../../../test/support/notices.ts';
 import { holdPull, registered } from '../../../test/support/pulls.ts';
+import { tapOf } from '../../../test/support/taps.ts';
 import { unique } from '../../../test/support/world.ts';
 
 const world = await worldForFile();
@@ -78,6 +80,21 @@ describe('a pull', () => {
     await tell(world, person);
     await Promise.all(pulls.map(({ answer }) => answer));
     expect((await pull(0)).cursor).toBe(1);
+  });
+
+  test('leaves room for a clock-in, however many phones are connecting', async () => {
+    const phones = await Promise.all(fromOneTo(15).map(phone));
+    const { pulls } = await world.db.transaction(async (slowdown) => {
+      await slowdown.execute(sql`lock table device_tokens`);
+      const pulls = phones.map(({ pull }) => pull(0, 0));
+      const blocked = `select from pg_locks where relation = 'device_tokens'::regclass and not granted`;
+      await vi.waitUntil(async () => (await world.sql(blocked)).length >= 3, 20_000);
+
+      for (const { person } of phones) await person.must('recordAttendance', tapOf('in'));
+      expect(await world.sql(blocked)).toHaveLength(3);
+      return { pulls };
+    });
+    await Promise.all(pulls);
   });
 
   test('gives up its place when the phone hangs up', async () => {

@@ -5,6 +5,7 @@ import { notSignedIn, type Actor } from '../auth/actor.ts';
 import { sessions } from '../auth/tables.ts';
 import { users } from '../directory/tables.ts';
 import { notFound } from '../http/errors.ts';
+import type { SlowLane } from '../http/slow-lane.ts';
 import type { Parts } from '../parts.ts';
 import {
   deviceTokens,
@@ -22,7 +23,7 @@ interface News {
 
 type Pull = (actor: Actor, input: Checked<'pullNotifications'>, res: Response) => Promise<News>;
 
-export function preparePull({ db, clock }: Parts, room: WaitingRoom): Pull {
+export function preparePull({ db, clock }: Parts, room: WaitingRoom, slowLane: SlowLane): Pull {
   const { seq } = notifications;
   const from = sql`${sql.placeholder('after')}::bigint`;
   // The statement that reads also checks the sign-in, which may have ended during the wait.
@@ -69,9 +70,9 @@ export function preparePull({ db, clock }: Parts, room: WaitingRoom): Pull {
     const seat = room.enter(id, after, waitS * 1000);
     res.on('close', seat.leave);
     try {
-      let news: News;
-      do news = await readNews(sessionId, token, after);
-      while (news.cursor === after && !res.closed && (await seat.woken()));
+      const read = (): Promise<News> => readNews(sessionId, token, after);
+      let news = await slowLane(res, read);
+      while (news.cursor === after && (await seat.woken())) news = await read();
       // Otherwise the phone's next pull would come back to this stopping process.
       if (room.isClosed()) res.setHeader('Connection', 'close');
       return news;
