@@ -12,3 +12,9 @@ export function useAnnounce(text: string | undefined): void {
 export function useLargeText(): boolean {
   return useWindowDimensions().fontScale >= 1.3;
 }
+
+/** Whether a line holds less than usual, on a narrow phone or with large text. */
+export function useCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 360;
+}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Column, IconDisc, Row, Typography } from '../../components';
-import { useAnnounce } from '../../hooks';
+import { useAnnounce, useCramped } from '../../hooks';
 import type { VerdictText } from './verdict-text';
 
 export function Verdict({ glyph, tone, title, hint }: VerdictText): ReactElement {
   const springs = !useReducedMotion() && tone === 'accent';
+  const cramped = useCramped();
   // Room for the longest verdict, so that the checks and the button never change place.
-  const minHeight = useWindowDimensions().width < 360 ? 84 : 60;
+  const minHeight = cramped ? 84 : 60;
   // Without its distance, which changes with every step and would be read out each second.
   useAnnounce(`${tone === 'warn' ? title.replace(/ \(.*\)$/, '') : title}. ${hint}`);
 
@@ -20,7 +20,7 @@ export function Verdict({ glyph, tone, title, hint }: VerdictText): ReactElement
       <Column grow>
         <Typography
           role="heading"
-          variant={title.length > 30 ? 'body' : 'heading'}
+          variant={title.length > (cramped ? 22 : 30) ? 'body' : 'heading'}
           weight="bold"
           color={tone === 'bad' ? 'bad' : 'ink'}
         >

@@ -2,6 +2,7 @@ import {
   nextAttendanceType,
   recentRecordCount,
   type AttendanceType,
+  type CurrentShift,
   type Output,
 } from '@sitehand/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -24,6 +25,7 @@ export interface Attendance extends Surroundings {
   records: Read<Output<'listAttendance'>>;
   /** What the button would record. */
   type: AttendanceType;
+  shift: CurrentShift | null;
   offline: boolean;
   busy: boolean;
   /** The button has only just changed its meaning. */
@@ -56,6 +58,7 @@ export function useAttendance(): Attendance {
   const { recheck, ...surroundings } = useSurroundings(onScreen);
   const profile = useRead('getMe', {}, { save: false });
   const records = useRead('listAttendance', {});
+  const shift = useRead('getHome', {}).data?.shift ?? null;
   const offline = useStoreValue(selectOffline);
   const unanswered = useStoreValue((state) => state.attendance.unansweredTapId !== null);
   const [result, setResult] = useState<TapResult>();
@@ -105,14 +108,14 @@ export function useAttendance(): Attendance {
 
   function mendAccess(): void {
     const { access = 'not_asked' } = surroundings;
-    void (access === 'not_asked' ? position.requestAccess() : position.openSettings(access)).then(
-      recheck,
-    );
+    const step = access === 'not_asked' ? position.requestAccess() : position.openSettings(access);
+    // If the system fails to show either, the button is still there to try again.
+    void step.then(recheck, recheck);
   }
 
   return {
     ...surroundings,
-    ...{ type, offline, busy, unanswered, result, settle, mendAccess },
+    ...{ type, shift, offline, busy, unanswered, result, settle, mendAccess },
     records: { ...records, data: items && { items, nextCursor: null } },
     justTurned: useJustChanged(items && type),
     tap: () => void run((signal) => sendTap(type, facility, signal)),

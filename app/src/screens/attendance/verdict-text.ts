@@ -14,6 +14,7 @@ import { i18next } from '../../i18n';
 import type { Tone } from '../../themes';
 import { formatDuration, type FacilityTime } from '../../utils/facility-time';
 import { judgeSurroundings } from './clocking';
+import { arrivalLine, shiftLine } from './shift-text';
 import type { Attendance } from './useAttendance';
 
 export interface VerdictText {
@@ -66,7 +67,7 @@ function obstacle(
 
 function recorded(
   { type, at }: AttendanceRecord,
-  before: AttendanceRecord | undefined,
+  { records, shift }: Attendance,
   clock: FacilityTime,
 ): VerdictText {
   const text = {
@@ -74,7 +75,10 @@ function recorded(
     tone: 'accent',
     title: t(`recorded.${type}`, { time: clock.time(at) }),
   } as const;
-  if (type === 'in' || !before) return { ...text, hint: t('recorded.verified') };
+  const before = records.data?.items[1];
+  if (type === 'in' || !before) {
+    return { ...text, hint: arrivalLine(at, shift) ?? t('recorded.verified') };
+  }
   const stayMs = Date.parse(at) - Date.parse(before.at);
   return {
     ...text,
@@ -91,8 +95,8 @@ export function verdictText(
   facility: Facility,
   clock: FacilityTime,
 ): VerdictText {
-  const { access, fix, wifi, type, result, busy, unanswered, offline, records } = attendance;
-  const [last, beforeLast] = records.data?.items ?? [];
+  const { access, fix, wifi, type, result, busy, unanswered, offline, records, shift } = attendance;
+  const last = records.data?.items[0];
 
   if (busy)
     return { glyph: LocateFixed, tone: 'info', title: t('busy.title'), hint: t('busy.hint') };
@@ -110,8 +114,9 @@ export function verdictText(
         : ({ glyph: MapPinOff, tone: 'warn' } as const);
     return { ...look, title: t(`access.${access}.title`), hint: t(`access.${access}.hint`) };
   }
-  if (result?.kind === 'recorded' && result.record.id === last?.id)
-    return recorded(last, beforeLast, clock);
+  if (result?.kind === 'recorded' && result.record.id === last?.id) {
+    return recorded(last, attendance, clock);
+  }
 
   const live = offline
     ? ({ ok: false, code: 'offline', message: t('refusals.offline') } as const)
@@ -133,10 +138,8 @@ export function verdictText(
   if (!live.ok) return obstacle(live, attendance, facility);
   const ready = { glyph: ShieldCheck, tone: 'good', title: t(`ready.${type}`) } as const;
   if (refusal) return { ...ready, hint: t('ready.tapAgain') };
-  return {
-    ...ready,
-    hint: last?.type === 'in' ? inSince(last, clock) : clock.local().format('ddd D MMM'),
-  };
+  const day = last?.type === 'in' ? inSince(last, clock) : clock.local().format('ddd D MMM');
+  return { ...ready, hint: shift ? `${day} · ${shiftLine(shift)}` : day };
 }
 
 /** "In since 07:56", or for a stay over midnight "In since yesterday 21:55". */

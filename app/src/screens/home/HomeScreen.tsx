@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Loaded, MapPage, OfflineBanner } from '../../components';
 import { useRead } from '../../hooks';
 import { Greeting, greetingHeight } from './Greeting';
-import { TodayCard } from './TodayCard';
+import { Summary } from './Summary';
 import { Tools } from './Tools';
+import { UpNext } from './UpNext';
 import { useOneFix } from './useOneFix';
 
 export function HomeScreen(): ReactElement {
@@ -18,10 +19,11 @@ export function HomeScreen(): ReactElement {
       header={<Greeting clockedIn={read.data?.lastRecord?.type === 'in'} />}
     >
       <OfflineBanner read={read} />
-      <Loaded read={read} skeleton={[74]}>
-        {(home) => <TodayCard {...home} />}
+      <Loaded read={read} skeleton={[74, 82]}>
+        {(home) => <Summary home={home} />}
       </Loaded>
       <Tools />
+      {read.data?.upNext && <UpNext order={read.data.upNext} />}
     </MapPage>
   );
 }
