@@ -17,6 +17,7 @@ import { preferences } from './preferences';
 import { reads } from './reads';
 import { requestDrafts } from './request-drafts';
 import { saved } from './saved';
+import { savedStorage } from './saved-storage';
 import { personLeft, session } from './session';
 
 /** Raise it, and give `persistReducer` a migration, whenever a stored slice changes shape. */
@@ -32,25 +33,28 @@ const slices = {
   session: session.reducer,
 };
 
-/** The slices that outlive the process, whole or only the fields that are listed. */
-const stored: Partial<Record<keyof State, { whitelist?: string[] }>> = {
-  attendance: {},
-  preferences: {},
-  requestDrafts: {},
-  saved: {},
-  session: { whitelist: ['user'] },
-};
+/** The slices that outlive the process, each with its own settings for redux-persist. */
+function storedSlices({ storage }: Services): Partial<Record<keyof State, object>> {
+  return {
+    attendance: {},
+    preferences: {},
+    requestDrafts: {},
+    saved: { storage: savedStorage(storage), serialize: false, deserialize: false },
+    session: { whitelist: ['user'] },
+  };
+}
 
 export type State = StateFromReducersMapObject<typeof slices>;
 export type Dispatch = ThunkDispatch<State, Services, UnknownAction>;
 export type Thunk<Result> = ThunkAction<Result, State, Services, UnknownAction>;
 
 export function createStore(services: Services): { store: Store<State>; persistor: Persistor } {
+  const stored = storedSlices(services);
   const reducers = Object.entries(slices).map(([key, reducer]): [string, Reducer] => {
-    const fields = stored[key as keyof State];
+    const own = stored[key as keyof State];
     // No timeout: after one, redux-persist would write empty slices over what is stored.
-    const config = { key, storage: services.storage, version: storeVersion, timeout: 0, ...fields };
-    return [key, fields ? persistReducer(config, reducer as Reducer) : reducer];
+    const config = { key, storage: services.storage, version: storeVersion, timeout: 0, ...own };
+    return [key, own ? persistReducer(config, reducer as Reducer) : reducer];
   });
 
   const listener = createListenerMiddleware();
