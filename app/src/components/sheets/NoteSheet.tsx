@@ -43,8 +43,13 @@ export function NoteSheet({
     },
   });
 
+  function close(): void {
+    setRefusal(undefined);
+    sheet.onClose();
+  }
+
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} onClose={close}>
       {children}
       <FormField multiline autoFocus={!children} {...field} {...form.field('note')} />
       {!!refusal && <Callout title={refusal} />}
