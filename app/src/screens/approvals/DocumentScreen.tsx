@@ -21,7 +21,7 @@ import { PdfPreview, previewHeight } from './PdfPreview';
 import { PdfReader } from './PdfReader';
 import { Signers } from './Signers';
 import { SignSheet } from './SignSheet';
-import { Standing } from './Standing';
+import { StatusCallout } from './StatusCallout';
 import { useDecision } from './useDecision';
 import { usePdf } from './usePdf';
 
@@ -72,7 +72,7 @@ function DocumentBody({ document, read }: DocumentBodyProps): ReactElement {
             {t('sentBy', { name: submitter.fullName, when: time.dayAndTime(createdAt) })}
           </Typography>
         </Column>
-        <Standing document={document} />
+        <StatusCallout document={document} />
         {details.length > 0 && <Details details={details} />}
         <PdfPreview pdf={pdf} onOpen={() => setCover('pdf')} />
         <FileFacts document={document} pageCount={pdf.pageCount} />

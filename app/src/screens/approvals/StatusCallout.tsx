@@ -6,7 +6,7 @@ import { Callout } from '../../components';
 import { useMe } from '../../hooks';
 
 /** What the status badge leaves unsaid: why it was rejected, or that this person's part is done. */
-export function Standing({ document }: { document: ApprovalDocument }): ReactElement | null {
+export function StatusCallout({ document }: { document: ApprovalDocument }): ReactElement | null {
   const { t } = useTranslation('approvals');
   const me = useMe();
   const rejection = document.signatures.find(isRejection);
