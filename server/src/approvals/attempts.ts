@@ -9,7 +9,7 @@ import type { ApprovalParts } from './decide.ts';
 import { findDocument, lockDocument, visibleTo } from './documents.ts';
 import { endOverdueAttempts } from './end-attempt.ts';
 import { requireIntactPdf } from './pdf-file.ts';
-import { signatureRecords, signingAttempts, type AttemptRow } from './tables.ts';
+import { signatureRecords, signingAttempts, type AttemptRow, type DocumentRow } from './tables.ts';
 
 function deadlineAfter(startedAt: Date): Date {
   return new Date(startedAt.getTime() + signingLimitS * 1000);
@@ -42,6 +42,15 @@ async function signerOf(
   throw new HttpError(422, 'no_signer', `Your account has no ${missing} for signing, contact IT`);
 }
 
+/** A leave's title is only its dates, and the handset shows nothing beside it. */
+async function titleOnHandset(tx: Transaction, document: DocumentRow): Promise<string> {
+  if (document.kind !== 'leave') return document.title;
+  const { fullName } = onlyRow(
+    await tx.select().from(users).where(eq(users.id, document.submittedBy)),
+  );
+  return `Leave for ${fullName}: ${document.title}`;
+}
+
 /** Only writes the attempt down. The job that follows attempts calls the provider. */
 export async function beginAttempt(
   parts: ApprovalParts,
@@ -61,13 +70,14 @@ export async function beginAttempt(
     await requireIntactPdf(files, document);
 
     const txn = randomUUID();
+    const title = await titleOnHandset(tx, document);
     const now = clock.now();
     const attempt = onlyRow(
       await tx
         .insert(signingAttempts)
         .values({
           ...{ txn, documentId, approverId, ...signer },
-          signedText: textToSign(document, txn, signatureProvider.handset),
+          signedText: textToSign({ ...document, title }, txn, signatureProvider.handset),
           startedAt: now,
           callAt: now,
           expiresAt: deadlineAfter(now),
@@ -78,9 +88,9 @@ export async function beginAttempt(
     );
     if (attempt.documentId === documentId) return pendingAttempt(attempt, now);
 
-    const { id, title } = await findDocument(tx, attempt.documentId);
-    throw new HttpError(409, 'other_attempt', `First answer the prompt for "${title}"`, {
-      documentId: id,
+    const other = await findDocument(tx, attempt.documentId);
+    throw new HttpError(409, 'other_attempt', `First answer the prompt for "${other.title}"`, {
+      documentId: other.id,
     });
   });
 }

@@ -6,7 +6,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createAuthority, createSigner, signText } from '../../../dev/operator/keys.ts';
 import { endOfAttempt, signAs } from '../../../dev/operator/signing.ts';
 import { faultReply } from '../../../dev/operator/soap.ts';
-import { addSigner, sendDocument } from '../../../test/support/documents.ts';
+import { addSigner, sendDocument, signerDetails } from '../../../test/support/documents.ts';
 import { createSigningWorld } from '../../../test/support/signing-world.ts';
 import { endAttempt } from './end-attempt.ts';
 import { pdfName } from './pdf-file.ts';
@@ -87,6 +87,21 @@ test('OpenSSL verifies the evidence, with Turkish letters and markup kept as tex
     ...{ txn, signedText, signerSerial: signer.signerSerial, operatorCode: '500' },
     providerTxnId: ordersFor(signer)[0].id,
   });
+});
+
+test('the prompt for a leave form says whose leave it is', async () => {
+  const { id: unitId } = await world.addUnit();
+  const signer = await world.addSupervisor({ unitId, ...signerDetails() });
+  const requester = await world.addPerson({ unitId, fullName: 'Çağrı <&>' });
+  const { documentId } = await requester.must('createRequest', {
+    type: 'leave',
+    description: 'Moving house',
+    leaveStart: '2027-09-14',
+    leaveEnd: '2027-09-15',
+  });
+
+  expect((await signAs(signer, documentId)).result).toBe('signed');
+  expect(ordersFor(signer)[0].text).toMatch(/^Sign "Leave for Çağrı <&>: 14.*, 2 days"\?/);
 });
 
 test('check 9: with no answer in 120 s the result is timeout, and the document can be signed again', async () => {
