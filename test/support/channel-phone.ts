@@ -17,7 +17,11 @@ export function channelPhone(
   const api = overRadio(client, handset);
   const parts = {
     api,
-    device: { newId: () => crypto.randomUUID(), watchForeground: () => () => {} },
+    device: {
+      newId: () => crypto.randomUUID(),
+      watchForeground: (onChange) =>
+        handset.watch(() => onChange(handset.get().inForeground), 'inForeground'),
+    },
     network: standInNetwork(handset),
     platform: 'android',
     storage: {

@@ -34,6 +34,9 @@ interface Query<Data> {
 
 const freshForMs = 10_000;
 
+/** The app always follows these, so a screen that opens just after they were read need not ask again. */
+const alwaysFollowed: RouteName[] = ['getMe', 'getHome'];
+
 function useSavedQuery<Data>(
   key: string,
   query: Query<Data>,
@@ -92,6 +95,7 @@ export function useRead<Name extends RouteName>(
   const endpoint = large ? 'large' : 'one';
   const query = reads.endpoints[endpoint].useQuery(input ? { name, input } : skipToken, {
     pollingInterval: pollMs,
+    refetchOnMountOrArgChange: alwaysFollowed.includes(name) ? freshForMs / 1000 : true,
   });
   const read = useSavedQuery(
     `${name} ${JSON.stringify(input)}`,

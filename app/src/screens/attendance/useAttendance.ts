@@ -15,7 +15,7 @@ import {
   type Read,
 } from '../../hooks';
 import { selectOffline } from '../../redux/connection';
-import { refreshAfterWrite } from '../../redux/reads';
+import { refreshAreas } from '../../redux/reads';
 import type { Thunk } from '../../redux/store';
 import { useServices } from '../../services';
 import { sendTap, settleTap, type TapResult } from './clocking';
@@ -86,7 +86,7 @@ export function useAttendance(): Attendance {
       setResult(outcome);
       // A refusal may come of a facility or a last record that has changed since it was read.
       if (outcome?.kind === 'refused') void Promise.all([profile.reload(), records.reload()]);
-      if (outcome?.kind === 'recorded') dispatch(refreshAfterWrite());
+      if (outcome?.kind === 'recorded') dispatch(refreshAreas(['attendance', 'home', 'shifts']));
     } finally {
       underWay.current = undefined;
       setBusy(false);
