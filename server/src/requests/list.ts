@@ -1,33 +1,52 @@
 import type { Checked, Paged, RequestSummary } from '@sitehand/core';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import { onlyRow, type Database } from '../db/database.ts';
+import { manyUnits, pageAmongNewest } from '../db/many-units.ts';
 import { below, pageOf } from '../db/paging.ts';
+import { managedUnitIds } from '../directory/managers.ts';
 import type { Sendable } from '../http/handler.ts';
 import { summariesWhere } from './read.ts';
 import { isUnfinished, requests } from './tables.ts';
 
+interface Page {
+  cursor?: number;
+  count: number;
+}
+
+/** The `seq` of a page's requests. Written as a range, so that only the owner's index can serve it. */
+function newest(owner: SQL, id: SQL | string, { cursor, count }: Page, filter?: SQL): SQL {
+  return sql`select seq from requests
+             where ${and(sql`${owner} between ${id} and ${id}`, filter, below(requests.seq, cursor))}
+             order by ${owner} desc, seq desc limit ${count}`;
+}
+
+async function newestOfUnits(db: Database, { id, unitId, roles }: Actor, page: Page): Promise<SQL> {
+  const managed = roles.includes('supervisor') ? await managedUnitIds(db, id) : [];
+  const unitIds = sql`${sql.param([...new Set([unitId, ...managed])])}::uuid[]`;
+  // A page from each index, merged: one condition with an `or` would read every unit's whole history.
+  const merged = sql`
+    (${newest(sql`approver_id`, id, page)})
+    union all
+    select seq from unnest(${unitIds}) as unit,
+      lateral (${newest(sql`unit_id`, sql`unit`, page, sql`type <> 'leave'`)}) as of_unit
+    order by seq desc limit ${page.count}`;
+  if (managed.length <= manyUnits) return merged;
+  const wanted = sql`approver_id = ${id} or unit_id = any(${unitIds}) and type <> 'leave'`;
+  return pageAmongNewest(requests, { ...page, wanted }, merged);
+}
+
 export async function listRequests(
   db: Database,
-  { id, unitId }: Actor,
+  actor: Actor,
   { scope, cursor, limit }: Checked<'listRequests'>,
 ): Promise<Paged<Sendable<RequestSummary>>> {
-  const onePage = sql`order by seq desc limit ${limit + 1}`;
-  const newest = sql`${below(requests.seq, cursor) ?? sql`true`} ${onePage}`;
-  // A page from each index, merged: one condition with an `or` would read every unit's whole history.
-  const ids =
+  const page = { cursor, count: limit + 1 };
+  const seqs =
     scope === 'mine'
-      ? sql`select id from requests where requester_id = ${id} and ${newest}`
-      : sql`
-        select id from (
-          (select id, seq from requests where approver_id = ${id} and ${newest})
-          union all
-          select of_unit.* from (select ${unitId}::uuid union select managed_units(${id})) as mine (unit),
-            lateral (
-              select id, seq from requests where unit_id = unit and type <> 'leave' and ${newest}
-            ) as of_unit
-        ) as merged ${onePage}`;
-  const rows = await summariesWhere(db, sql`${requests.id} = any(array(${ids}))`);
+      ? newest(sql`requester_id`, actor.id, page)
+      : await newestOfUnits(db, actor, page);
+  const rows = await summariesWhere(db, sql`${requests.seq} = any(array(${seqs}))`);
   return pageOf(rows, limit, (last) => last.seq);
 }
 

@@ -48,6 +48,7 @@ export const requests = pgTable(
         else num_nulls(facility_id, location_text) = 0 and approver_id is null
           and status <> 'approved' end`,
     ),
+    index().on(table.seq),
     index().on(table.requesterId, table.seq),
     index('requests_of_a_unit')
       .on(table.unitId, table.seq)

@@ -1,5 +1,5 @@
 import type { Checked, Output } from '@sitehand/core';
-import { and, count, eq, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import { onlyRow, type Database } from '../db/database.ts';
 import { pageOf } from '../db/paging.ts';
@@ -9,12 +9,8 @@ import { decimalText, productJson } from './columns.ts';
 import { isKeptBy } from './keepers.ts';
 import { stockBalances } from './tables.ts';
 
-// Compared at each read, not stored: administrators change levels by SQL.
 function isCriticalFor(keeperId: string | Placeholder): SQL | undefined {
-  return and(
-    lte(stockBalances.onHand, products.criticalLevel),
-    isKeptBy(stockBalances.warehouseId, keeperId),
-  );
+  return and(isNotNull(stockBalances.criticalShare), isKeptBy(stockBalances.warehouseId, keeperId));
 }
 
 /** Its order changes with every slip, so the cursor is a plain offset. */
@@ -23,6 +19,14 @@ export async function listCriticalStock(
   actor: Actor,
   { warehouseId, cursor = 0, limit }: Checked<'listCriticalStock'>,
 ): Promise<Output<'listCriticalStock'>> {
+  const wanted = and(
+    isCriticalFor(actor.id),
+    warehouseId ? eq(stockBalances.warehouseId, warehouseId) : undefined,
+  );
+  // Only those that can reach this page are joined to their names.
+  const lowest = sql`(${stockBalances.productId}, ${stockBalances.warehouseId}) in (
+    select product_id, warehouse_id from stock_balances where ${wanted}
+    order by critical_share fetch first (${cursor + limit + 1}) rows with ties)`;
   const rows = await db
     .select({
       stock: {
@@ -32,18 +36,13 @@ export async function listCriticalStock(
         warehouseName: warehouses.name,
         onHand: decimalText(stockBalances.onHand),
       },
-      total: sql<number>`count(*) over ()`.mapWith(Number),
+      total: db.$count(stockBalances, wanted),
     })
     .from(stockBalances)
     .innerJoin(products, eq(products.id, stockBalances.productId))
     .innerJoin(warehouses, eq(warehouses.id, stockBalances.warehouseId))
-    .where(and(isCriticalFor(actor.id), warehouseId ? eq(warehouses.id, warehouseId) : undefined))
-    .orderBy(
-      sql`coalesce(${stockBalances.onHand} / nullif(${products.criticalLevel}, 0), 0)`,
-      alphabetical(products.name),
-      products.id,
-      warehouses.id,
-    )
+    .where(lowest)
+    .orderBy(stockBalances.criticalShare, alphabetical(products.name), products.id, warehouses.id)
     .limit(limit + 1)
     .offset(cursor);
   const items = rows.map(({ stock }) => stock);
@@ -55,7 +54,6 @@ export function prepareCriticalCount(db: Database): (actor: Actor) => Promise<nu
   const query = db
     .select({ total: count() })
     .from(stockBalances)
-    .innerJoin(products, eq(products.id, stockBalances.productId))
     .where(isCriticalFor(sql.placeholder('keeperId')))
     .prepare('critical_stock_count');
   return async ({ id, roles }) =>

@@ -96,10 +96,14 @@ export const stockBalances = pgTable(
       .notNull()
       .references(() => warehouses.id),
     onHand: numeric(balanceQuantity).notNull(),
+    /** How much of the critical level is left, or null above it. Triggers keep it. */
+    criticalShare: numeric(),
   },
   (table) => [
     primaryKey({ columns: [table.productId, table.warehouseId] }),
-    index().on(table.warehouseId),
+    index('stock_critical')
+      .on(table.warehouseId, table.criticalShare, table.productId)
+      .where(sql`critical_share is not null`),
     check('stock_never_negative', sql`${table.onHand} >= 0`),
   ],
 );

@@ -6,7 +6,7 @@ import { below, pageOf } from '../db/paging.ts';
 import { managedUnitIds } from '../directory/managers.ts';
 import { categories, units, users } from '../directory/tables.ts';
 import type { Sendable } from '../http/handler.ts';
-import { newest, newestMatching } from './newest.ts';
+import { newestOrders } from './newest.ts';
 import { summaryColumns } from './read.ts';
 import { matches } from './search.ts';
 import { workOrders } from './tables.ts';
@@ -25,7 +25,10 @@ export async function listOrders(
       below(workOrders.seq, cursor),
     ),
   };
-  const page = q?.trim() ? newestMatching(scope, matches(q), limit + 1) : newest(scope, limit + 1);
+  const page = newestOrders(scope, q?.trim() ? matches(q) : undefined, {
+    cursor,
+    count: limit + 1,
+  });
   const rows = await db
     .select({ ...summaryColumns, seq: workOrders.seq })
     .from(workOrders)

@@ -1,4 +1,5 @@
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
+import { manyUnits, pageAmongNewest } from '../db/many-units.ts';
 import { workOrders } from './tables.ts';
 
 // These queries give the `seq` of a page's orders. Each is written so that only the index meant
@@ -26,12 +27,20 @@ function walk({ personId, unitIds, filter }: Scope, range: SQL, columns = sql`se
       lateral ${ordersOf(sql`unit_id`, sql`managed`)} as of_unit`;
 }
 
-export function newest(scope: Scope, count: number): SQL {
+function isInScope({ personId, unitIds, filter }: Scope): SQL {
+  return sql`(assignee_id = ${personId} or unit_id = any(${sql.param(unitIds)})) is true and ${filter}`;
+}
+
+function newest(scope: Scope, count: number): SQL {
   return sql`${walk(scope, sql`limit ${count}`)} order by seq desc limit ${count}`;
 }
 
+function byWordIndex(condition: SQL | undefined, count: number): SQL {
+  return sql`select seq from work_orders where ${condition} order by seq + 0 desc limit ${count}`;
+}
+
 /** A common word fills the page from recent orders, and a rare one is cheap in the word index. */
-export function newestMatching(scope: Scope, match: SQL | undefined, count: number): SQL {
+function newestMatching(scope: Scope, match: SQL, count: number): SQL {
   const { personId, unitIds, filter } = scope;
   // One person's orders are fewer than the word index holds for most words.
   if (unitIds.length === 0) {
@@ -39,6 +48,8 @@ export function newestMatching(scope: Scope, match: SQL | undefined, count: numb
   }
 
   const depth = sql`(select ${Math.ceil(recentCount / unitIds.length)}::integer)`;
+  const stillWanted = sql`
+    (table horizon) > 0 and (select count(*) from found) < ${count} and seq + 0 <= (table horizon)`;
   return sql`
     with horizon as (
       select coalesce(max(seq), 0) from (${walk(scope, sql`offset ${depth} limit 1`)}) as unread
@@ -48,9 +59,18 @@ export function newestMatching(scope: Scope, match: SQL | undefined, count: numb
     )
     table found
     union all
-    (select seq from work_orders
-     where (table horizon) > 0 and (select count(*) from found) < ${count}
-       and (assignee_id = ${personId} or ${inArray(workOrders.unitId, unitIds)})
-       and ${filter} and ${match} and seq + 0 <= (table horizon)
-     order by seq + 0 desc limit ${count})`;
+    (${byWordIndex(and(isInScope(scope), match, stillWanted), count)})`;
+}
+
+export function newestOrders(
+  scope: Scope,
+  match: SQL | undefined,
+  { cursor, count }: { cursor?: number; count: number },
+): SQL {
+  if (scope.unitIds.length <= manyUnits) {
+    return match ? newestMatching(scope, match, count) : newest(scope, count);
+  }
+  const wanted = and(isInScope(scope), match);
+  const otherwise = match ? byWordIndex(wanted, count) : newest(scope, count);
+  return pageAmongNewest(workOrders, { wanted, cursor, count }, otherwise);
 }
