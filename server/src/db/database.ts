@@ -47,6 +47,7 @@ export function connect(url: string): Database {
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 4000,
     query_timeout: 10_000,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it
     onConnect: (client) => client.on('error', ignore).query(sessionSettings),
   });
   // A broken connection already fails its query and leaves the pool. Unheard, it ends the process.

@@ -41,7 +41,7 @@ function byWordIndex(condition: SQL | undefined, count: number): SQL {
 
 /** A common word fills the page from recent orders, and a rare one is cheap in the word index. */
 function newestMatching(scope: Scope, match: SQL, count: number): SQL {
-  const { personId, unitIds, filter } = scope;
+  const { unitIds, filter } = scope;
   // One person's orders are fewer than the word index holds for most words.
   if (unitIds.length === 0) {
     return newest({ ...scope, filter: and(filter, sql`(${match}) is true`) }, count);
