@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { z } from 'zod';
 
 const databaseUrlHelp = 'give an address such as postgres://USER:PASSWORD@HOST/DATABASE';
@@ -17,7 +19,8 @@ const proxyAddress = z.union([
 export const serverSettings = databaseSettings.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.union([z.hostname(), z.ipv6()], 'give a host name or address').default('127.0.0.1'),
-  MEDIA_DIR: z.string().default('.data/media'),
+  // Not beside the code, where an upgrade into a new folder would leave the files behind.
+  MEDIA_DIR: z.string().default(() => join(homedir(), 'sitehand-media')),
   TRUST_PROXY: z
     .union(
       [
