@@ -57,10 +57,10 @@ export function callerFor(serverUrl: string, token?: string): Caller {
             ...(file ? { body: filled(new FormData(), { ...fields, file }) } : json),
           })
         : caller.fetch(`${path}?${filled(new URLSearchParams(), fields).toString()}`, { method }));
-      return {
-        status: response.status,
-        body: (await response.json()) as Reply<typeof name>['body'],
-      };
+      const body = await (route.answer === 'file' && response.ok
+        ? response.blob()
+        : response.json());
+      return { status: response.status, body: body as Reply<typeof name>['body'] };
     },
     async must(name, input, file) {
       const { status, body } = await caller.call(name, input, file);

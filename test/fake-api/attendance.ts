@@ -20,6 +20,7 @@ export function fakeAttendance(directory: FakeDirectory) {
     const { distanceM } = presence;
     records.unshift({
       id: newId(),
+      bssid: null,
       ...tap,
       userId,
       facilityId: facility.id,

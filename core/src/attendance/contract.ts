@@ -25,6 +25,7 @@ export const attendanceRecordSchema = z.object({
   lng: z.number(),
   accuracyM: z.number(),
   ssid: z.string().nullable(),
+  bssid: z.string().nullable(),
   distanceM: z.number(),
   verified: z.boolean(),
   deviceId: z.string(),

@@ -20,3 +20,12 @@ export function pageOf<Row>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return { items: rows.slice(0, limit), nextCursor: last ? String(cursorAt(last)) : null };
 }
+
+/** A page of rows that carry `seq` only to be paged by it. */
+export function pageBySeq<Row extends { seq: number }>(
+  rows: Row[],
+  limit: number,
+): Paged<Omit<Row, 'seq'>> {
+  const { items, nextCursor } = pageOf(rows, limit, (last) => last.seq);
+  return { items: items.map(({ seq, ...item }) => item), nextCursor };
+}

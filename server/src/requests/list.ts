@@ -3,7 +3,7 @@ import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import { onlyRow, type Database } from '../db/database.ts';
 import { manyUnits, pageAmongNewest } from '../db/many-units.ts';
-import { below, pageOf } from '../db/paging.ts';
+import { below, pageBySeq } from '../db/paging.ts';
 import { managedUnitIds } from '../directory/managers.ts';
 import type { Sendable } from '../http/handler.ts';
 import { summariesWhere } from './read.ts';
@@ -47,7 +47,8 @@ export async function listRequests(
       ? newest(sql`requester_id`, actor.id, page)
       : await newestOfUnits(db, actor, page);
   const rows = await summariesWhere(db, sql`${requests.seq} = any(array(${seqs}))`);
-  return pageOf(rows, limit, (last) => last.seq);
+  const summaries = rows.map(({ facility, latestSeq, approverUnitName, ...summary }) => summary);
+  return pageBySeq(summaries, limit);
 }
 
 /** How many of a person's own requests are not yet finished. */

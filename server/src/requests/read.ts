@@ -93,8 +93,9 @@ async function visibleOrderOf(
 
 export async function readRequest(db: Queryable, actor: Actor, id: string): Promise<Detail> {
   const request = await visibleRequest(db, actor, id);
+  const { seq, latestSeq, approverUnitName, ...shown } = request;
   return {
-    ...request,
+    ...shown,
     events: await eventsOf(db, request),
     media: request.type === 'leave' ? [] : await mediaOf(db, { type: 'request', id }),
     workOrder: request.workOrderId ? await visibleOrderOf(db, actor, id) : null,

@@ -9,7 +9,7 @@ import {
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import type { Queryable, Transaction } from '../db/database.ts';
-import { below, pageOf } from '../db/paging.ts';
+import { below, pageBySeq } from '../db/paging.ts';
 import { users, warehouses } from '../directory/tables.ts';
 import { HttpError, notFound } from '../http/errors.ts';
 import type { Sendable } from '../http/handler.ts';
@@ -99,6 +99,5 @@ export async function listSlips(
     )
     .orderBy(desc(seq))
     .limit(limit + 1);
-  const { items, nextCursor } = pageOf(rows, limit, (last) => last.seq);
-  return { items: items.map(({ seq, ...slip }) => slip), nextCursor };
+  return pageBySeq(rows, limit);
 }

@@ -2,7 +2,7 @@ import type { Checked, OrderSummary, Paged } from '@sitehand/core';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import type { Database } from '../db/database.ts';
-import { below, pageOf } from '../db/paging.ts';
+import { below, pageBySeq } from '../db/paging.ts';
 import { managedUnitIds } from '../directory/managers.ts';
 import { categories, units, users } from '../directory/tables.ts';
 import type { Sendable } from '../http/handler.ts';
@@ -37,6 +37,5 @@ export async function listOrders(
     .leftJoin(users, eq(users.id, workOrders.assigneeId))
     .where(sql`${workOrders.seq} = any(array(${page}))`)
     .orderBy(desc(workOrders.seq));
-  const { items, nextCursor } = pageOf(rows, limit, (last) => last.seq);
-  return { items: items.map(({ seq, ...order }) => order), nextCursor };
+  return pageBySeq(rows, limit);
 }
