@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { Keyboard, Platform, StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { MeContext, useStoreDispatch, useStoreValue } from '../hooks';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
 import { restoreSession } from '../redux/sign-in';
@@ -17,12 +17,17 @@ export function Root(): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
   const started = status !== 'starting';
+  const expired = status === 'expired';
 
   useConnectionWatch();
   useEffect(() => {
     if (started) device.hideSplash();
     else void dispatch(restoreSession());
   }, [device, dispatch, started]);
+  useEffect(() => {
+    // Otherwise the password could be typed into a hidden form.
+    if (expired) Keyboard.dismiss();
+  }, [expired]);
 
   return (
     <SchemeContext value={scheme}>
@@ -30,8 +35,13 @@ export function Root(): ReactElement {
       <View style={[styles.shown, { backgroundColor: palettes[scheme].canvas }]}>
         <CrashGuard>
           {/* Hidden, not unmounted: after an expired sign-in, each screen and form is as it was. */}
-          {user && (status === 'active' || status === 'expired') && (
-            <View key={user.id} style={status === 'active' ? styles.shown : styles.hidden}>
+          {user && (status === 'active' || expired) && (
+            <View
+              key={user.id}
+              collapsable={false}
+              aria-hidden={expired}
+              style={expired ? styles.hidden : styles.shown}
+            >
               <MeContext value={user}>
                 <SignedInApp />
               </MeContext>
@@ -44,4 +54,11 @@ export function Root(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  hidden: Platform.select({
+    // `display: none` destroys the native views there, with the stack's controllers and scroll positions.
+    ios: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
+});
