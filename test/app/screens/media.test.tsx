@@ -1,6 +1,7 @@
 import { bytesPerMb, type Media } from '@sitehand/core';
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Modal } from 'react-native';
 import {
   MediaGallery,
   MediaTray,
@@ -82,6 +83,26 @@ test('a video is held to its size after compression, which shows progress and ca
   await pass(5000);
   expect(button('Video, 1:00')).toBeOnTheScreen();
   expect([media.kept.size, media.temporary.size]).toEqual([1, 0]);
+});
+
+test('a sign-in that ends while the camera is open leaves the window under it, and keeps the photo', async () => {
+  const phone = await testPhone().start();
+  const { capture } = phone.media.services;
+  const photo = await capture.pick({ from: 'camera', kind: 'photo', most: 1 });
+  let closeCamera;
+  capture.pick = () => new Promise((resolve) => (closeCamera = () => resolve(photo)));
+  await add('Take a photo');
+
+  phone.fake.directory.tokens.clear();
+  await phone.set({ network: 'offline' });
+  await phone.set({ network: 'mobile' });
+  expect(button('Sign in')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+
+  closeCamera();
+  await settle();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  expect(phone.media.kept.size).toBe(1);
 });
 
 test('a video that fails loads again on Retry, on coming online and after a new sign-in', async () => {

@@ -35,6 +35,7 @@ export function SourceSheet({
   return (
     <Sheet
       visible={picker.choosing}
+      covered={picker.picking}
       onClose={() => picker.setChoosing(false)}
       title={t('tray.addLabel')}
     >

@@ -16,6 +16,8 @@ export interface MediaPicker {
   choosing: boolean;
   setChoosing: (choosing: boolean) => void;
   pick: (from: PickRequest['from'], kind: MediaKind) => Promise<void>;
+  /** Whether the system's camera or gallery is open. */
+  picking: boolean;
   /** Set while picked files are checked and compressed. A form waits for it before it submits. */
   preparing: { kind: MediaKind; progress: number } | undefined;
   cancel: () => void;
@@ -32,6 +34,7 @@ export function useMediaPicker(
   const services = useServices();
   const { capture, files } = services.media;
   const [choosing, setChoosing] = useState(false);
+  const [picking, setPicking] = useState(false);
   const [preparing, setPreparing] = useState<MediaPicker['preparing']>();
   const [problem, setProblem] = useState<Problem>();
   const underWay = useRef<AbortController>(undefined);
@@ -90,7 +93,9 @@ export function useMediaPicker(
     const { signal } = (underWay.current = new AbortController());
     const most = kind === 'photo' ? maxPhotos - held.length : 1;
     // The sheet waits under the picker: on iOS, one that is closing takes the picker with it.
+    setPicking(true);
     const picked = await capture.pick({ from, kind, most });
+    setPicking(false);
     setChoosing(false);
     if (picked.problem) setProblem(explain(picked.problem));
 
@@ -104,6 +109,7 @@ export function useMediaPicker(
     choosing,
     setChoosing,
     pick,
+    picking,
     preparing,
     cancel() {
       underWay.current?.abort();

@@ -17,6 +17,15 @@ export interface OpenProps {
   onClose: () => void;
 }
 
+interface OverlayProps extends OpenProps {
+  /**
+   * Set while a system window, such as the camera, lies over it. It then does not step aside: iOS
+   * would close that window in its place, and leave an empty one that takes every touch.
+   */
+  covered?: boolean;
+  children: ReactNode;
+}
+
 /**
  * A window over its screen. It steps aside for the sign-in screen or another screen, and its
  * children unmount meanwhile: keep what is typed in the component that renders it.
@@ -24,11 +33,13 @@ export interface OpenProps {
 export function Overlay({
   visible,
   onClose,
+  covered,
   label,
   children,
-}: OpenProps & { label: string; children: ReactNode }): ReactElement | null {
+}: OverlayProps & { label: string }): ReactElement | null {
   const [focused, signedIn] = [useIsFocused(), useSignedIn()];
-  if (!visible || !focused || !signedIn) return null;
+  const stepsAside = !covered && (!focused || !signedIn);
+  if (!visible || stepsAside) return null;
   return (
     <Modal
       transparent
@@ -43,7 +54,7 @@ export function Overlay({
   );
 }
 
-interface SheetProps extends OpenProps {
+interface SheetProps extends OverlayProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -51,7 +62,6 @@ interface SheetProps extends OpenProps {
   headless?: boolean;
   /** The content is a list that does its own scrolling. */
   list?: boolean;
-  children: ReactNode;
 }
 
 export function Sheet({
