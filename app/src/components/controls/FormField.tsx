@@ -62,6 +62,8 @@ export function BareInput({ style, ...input }: BareInputProps): ReactElement {
       cursorColor={colors.good}
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={2}
+      // It grows instead: iOS leaves a field that scrolls by itself under the keyboard.
+      scrollEnabled={!input.multiline}
       style={[styles.input, input.multiline && styles.multiline, style]}
       {...input}
     />

@@ -31,7 +31,6 @@ export const useFieldStyles = themedStyles((colors) => ({
   },
   multiline: {
     minHeight: 120,
-    maxHeight: 240,
     paddingTop: space.md,
     paddingBottom: space.md,
     lineHeight: typeScale.body.lineHeight,
