@@ -31,9 +31,9 @@ export function MapPage({
   const { SiteMap } = useServices();
   const { facility } = useMe();
   const top = useSafeAreaInsets().top + space.xs;
-  const { contentContainerStyle, ...scrolling } = useScrolling(read, space.md);
   const [pastMap, setPastMap] = useState(false);
   const covered = { top: top + headerHeight, bottom: radius.sheet };
+  const { contentContainerStyle, ...scrolling } = useScrolling(read, space.md, covered.top);
 
   return (
     <Page edgeToEdge>

@@ -6,7 +6,11 @@ import type { Read } from '../../hooks';
 import { size, space, usePalette } from '../../themes';
 
 /** What every scrolling page shares: gutters, room for the bars below, and pull to refresh. */
-export function useScrolling(read: Read<unknown> | undefined, gap: number): ScrollViewProps {
+export function useScrolling(
+  read: Read<unknown> | undefined,
+  gap: number,
+  coveredTop = 0,
+): ScrollViewProps {
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -27,7 +31,12 @@ export function useScrolling(read: Read<unknown> | undefined, gap: number): Scro
       paddingBottom: bottom + space.lg + (inTab ? size.tabBar + size.dialRise : 0),
     },
     refreshControl: read && (
-      <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.soft} />
+      <RefreshControl
+        refreshing={pulled}
+        onRefresh={refresh}
+        tintColor={colors.soft}
+        progressViewOffset={coveredTop}
+      />
     ),
   };
 }
