@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import {
   fonts,
   typeScale,
@@ -31,6 +31,7 @@ export function Typography({
       style={[
         styles.text,
         styles[variant],
+        Platform.OS === 'android' && PixelRatio.getFontScale() > 1 && styles.fontsOwnLines,
         weight && { fontFamily: fonts[weight] },
         { color: colors[color], textAlign: align },
         style,
@@ -40,4 +41,9 @@ export function Typography({
   );
 }
 
-const styles = StyleSheet.create({ ...typeScale, text: { includeFontPadding: false } });
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { includeFontPadding: false },
+  // Android enlarges a line height past `maxFontSizeMultiplier`, and from 14 on by less than its text.
+  fontsOwnLines: { lineHeight: undefined },
+});

@@ -10,12 +10,14 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** Anything that can be pressed, and shows that it is. */
-export function Tappable({ style, ...pressable }: TappableProps): ReactElement {
+export function Tappable({ style, disabled, ...pressable }: TappableProps): ReactElement {
   const [pressed, setPressed] = useState(false);
   const feedback = useReducedMotion() ? styles.dimmed : styles.shrunk;
   return (
     <AnimatedPressable
       role="button"
+      // Only an explicit false enables an Android view again, and TalkBack goes by the view.
+      disabled={!!disabled}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[style, styles.resting, pressed && feedback]}

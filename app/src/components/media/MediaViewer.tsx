@@ -40,6 +40,7 @@ export function MediaViewer({ items, index = -1, onShow }: MediaViewerProps): Re
         <StatusBar barStyle="light-content" />
         {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
         <GestureHandlerRootView
+          collapsable={false}
           onAccessibilityEscape={close}
           style={[styles.viewer, { paddingTop: top, paddingBottom: Math.max(bottom, space.sm) }]}
         >

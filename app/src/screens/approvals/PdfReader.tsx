@@ -28,6 +28,7 @@ export function PdfReader({ title, pdf, onClose }: PdfReaderProps): ReactElement
       <Overlay visible label={title} onClose={onClose}>
         <StatusBar barStyle="light-content" />
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.reader, { paddingTop: top, paddingBottom: bottom }]}
         >
