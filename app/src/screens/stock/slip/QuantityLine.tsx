@@ -32,7 +32,8 @@ export const QuantityLine = memo(function QuantityLine({
   const { t } = useTranslation('stock');
   const styles = useStyles();
   const { amount } = useQuantities();
-  const { fontScale } = useWindowDimensions();
+  // Text stops at twice its size, and an iPhone's setting does not.
+  const fontScale = Math.min(2, useWindowDimensions().fontScale);
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const { name, code, unit } = line.product;
@@ -118,7 +119,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.canvas,
   },
-  figure: { fontFamily: fonts.bold, textAlign: 'right' },
+  // On a phone, a child that may grow widens its parents to the whole row.
+  figure: { flexGrow: 0, flexShrink: 1, fontFamily: fonts.bold, textAlign: 'right' },
   unit: { minWidth: space.xl, maxWidth: 72 },
   focused: { borderColor: colors.good },
   refused: { borderColor: colors.bad },
