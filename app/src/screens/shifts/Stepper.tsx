@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Column, RoundButton, Row, Typography } from '../../components';
+import { useAnnounce } from '../../hooks';
 
 interface Step {
   label: string;
@@ -18,10 +19,11 @@ interface StepperProps {
 
 /** A week or month, between the buttons that lead to its neighbours. */
 export function Stepper({ title, detail, back, forward }: StepperProps): ReactElement {
+  useAnnounce(title);
   return (
     <Row>
       <RoundButton glyph={ChevronLeft} {...back} />
-      <Column grow aria-live="polite">
+      <Column grow>
         <Typography role="heading" weight="bold" align="center">
           {title}
         </Typography>

@@ -33,7 +33,7 @@ export function DayCard({ day, chosen, today, now }: MyShifts & { day?: ReviewDa
   const date = longDate(chosen);
   return (
     <Card>
-      <Column gap="md" aria-live="polite">
+      <Column gap="md" collapsable={false} aria-live="polite">
         <BadgedTitle badges={day ? badgesOf(day) : []}>
           <Typography role="heading" weight="bold">
             {chosen === today ? t('mine.today', { date }) : date}
