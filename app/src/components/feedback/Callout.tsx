@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnnounce } from '../../hooks';
+import { useAnnounce, useLargeText } from '../../hooks';
 import { radius, size, space, tones, usePalette, type Tone } from '../../themes';
 import { Icon, type Glyph } from '../basics/Icon';
 import { Column, Row } from '../basics/Layout';
@@ -24,6 +24,7 @@ export function Callout({
 }: CalloutProps): ReactElement {
   const colors = usePalette();
   const { text, fill } = tones[tone];
+  const stacked = useLargeText();
   useAnnounce(`${title}. ${message}`);
   return (
     <Row role="alert" gap="md" style={[styles.callout, { backgroundColor: colors[fill] }]}>
@@ -33,8 +34,9 @@ export function Callout({
           {title}
         </Typography>
         {!!message && <Typography variant="label">{message}</Typography>}
+        {stacked && <Row>{action}</Row>}
       </Column>
-      {action}
+      {!stacked && action}
     </Row>
   );
 }

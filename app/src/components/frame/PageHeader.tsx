@@ -37,7 +37,7 @@ export function PageHeader({ title, tab, children }: PageHeaderProps): ReactElem
         role="heading"
         variant={tab ? 'title' : 'heading'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.25}
         style={[flexible.grow, !tab && styles.afterBack]}
       >
         {title}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { flexible, Icon, IconDisc, ListRow, Typography, type Glyph } from '../../components';
+import { useLargeText } from '../../hooks';
 import { space } from '../../themes';
 
 const looks = {
@@ -30,6 +31,7 @@ interface CheckRowProps extends Finding {
 export function CheckRow({ glyph, name, rule, state, value }: CheckRowProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { color, ...disc } = looks[state];
+  const stacked = useLargeText();
   return (
     <View
       accessible
@@ -38,21 +40,23 @@ export function CheckRow({ glyph, name, rule, state, value }: CheckRowProps): Re
     >
       <ListRow
         leading={<Icon glyph={glyph} color="soft" />}
-        title={name}
+        title={stacked ? `${name}\n${value}` : name}
         subtitle={rule}
         dense
         trailing={
           <Animated.View key={state} style={styles.finding}>
-            <Typography
-              variant="label"
-              weight="medium"
-              color={color}
-              numberOfLines={2}
-              align="right"
-              style={flexible.shrink}
-            >
-              {value}
-            </Typography>
+            {!stacked && (
+              <Typography
+                variant="label"
+                weight="medium"
+                color={color}
+                numberOfLines={2}
+                align="right"
+                style={flexible.shrink}
+              >
+                {value}
+              </Typography>
+            )}
             <IconDisc {...disc} size={24} />
           </Animated.View>
         }

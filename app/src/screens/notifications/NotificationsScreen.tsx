@@ -1,5 +1,6 @@
 import type { NotificationRecord } from '@sitehand/core';
 import BellGlyph from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,10 +10,11 @@ import {
   Page,
   PageHeader,
   PageList,
+  RoundButton,
   SectionTitle,
   TextButton,
 } from '../../components';
-import { useFacilityTime, useNow } from '../../hooks';
+import { useFacilityTime, useLargeText, useNow } from '../../hooks';
 import { ageText } from './age';
 import { NotificationRow } from './NotificationRow';
 import { ReachWarning } from './ReachWarning';
@@ -23,6 +25,8 @@ export function NotificationsScreen(): ReactElement {
   const { read, unread, open, markAllRead, markError } = useNotifications();
   const clock = useFacilityTime();
   const now = useNow();
+  const largeText = useLargeText();
+  const markAll = { label: t('markAll'), onPress: markAllRead };
   const items = read.data?.items;
 
   function renderItem(item: NotificationRecord, index: number): ReactElement {
@@ -51,7 +55,12 @@ export function NotificationsScreen(): ReactElement {
   return (
     <Page>
       <PageHeader title={t('title')}>
-        {unread > 0 && <TextButton label={t('markAll')} onPress={markAllRead} />}
+        {unread > 0 &&
+          (largeText ? (
+            <RoundButton glyph={CheckCheck} {...markAll} />
+          ) : (
+            <TextButton {...markAll} />
+          ))}
       </PageHeader>
       <PageList
         read={read}
