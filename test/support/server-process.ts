@@ -49,6 +49,10 @@ export async function startServerProcess(
     port,
     pid: child.pid!,
     memoryMb: () => Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) / 1024,
+    cpuSeconds: () =>
+      String(execFileSync('ps', ['-o', 'time=', '-p', String(child.pid)]))
+        .split(':')
+        .reduce((seconds, part) => seconds * 60 + Number(part), 0),
     /** Gives the exit code and all that it logged. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

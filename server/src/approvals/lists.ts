@@ -1,7 +1,5 @@
 import type { Checked, Output } from '@sitehand/core';
-import { and, count, desc, eq, sql } from 'drizzle-orm';
-import type { Actor } from '../auth/actor.ts';
-import type { Database } from '../db/database.ts';
+import { and, count, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { below, pageOf } from '../db/paging.ts';
 import type { Sendable } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
@@ -44,20 +42,9 @@ export async function listDocuments(
   return { items: summaries.map(({ details, ...summary }) => summary), nextCursor, waiting };
 }
 
-/** Home's count of what waits. Null for someone who is no approver and was never named as one. */
-export function preparePendingApprovals(db: Database): (actor: Actor) => Promise<number | null> {
-  const mine = eq(listings.approverId, sql.placeholder('id'));
-  const query = db
-    .select({ waiting: db.$count(listings, and(mine, listings.waiting)) })
-    .from(listings)
-    .where(mine)
-    // The order keeps the planner on the index: most people have no row, and a scan would read all.
-    .orderBy(listings.waiting, listings.seq)
-    .limit(1)
-    .prepare('pending_approvals');
-
-  return async ({ id, roles }) => {
-    const [named] = await query.execute({ id });
-    return named?.waiting ?? (roles.includes('approver') ? 0 : null);
-  };
+/** Home's count of what waits. Null for someone who was never named as an approver. */
+export function pendingApprovalsOf(approverId: Placeholder): SQL<number | null> {
+  const mine = sql`from approval_listings where approver_id = ${approverId}`;
+  // The order keeps the planner on the index: most people have no row, and a scan would read all.
+  return sql`(select (select count(*)::integer ${mine} and waiting) ${mine} order by waiting, seq limit 1)`;
 }

@@ -1,5 +1,5 @@
 import type { Paged } from '@sitehand/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database.ts';
 import { pageOf, type PageRequest } from '../db/paging.ts';
 import { attendanceRecords, type AttendanceRow } from './tables.ts';
@@ -21,11 +21,8 @@ export function prepareRecords(
     pageOf(await query.execute({ userId, cursor, rows: limit + 1 }), limit, (last) => last.seq);
 }
 
-export function prepareLastRecord(db: Database): (userId: string) => Promise<AttendanceRow | null> {
-  const query = db
-    .select()
-    .from(attendanceRecords)
-    .where(and(mine, sql`${seq} = (select max(seq) from attendance_records where ${mine})`))
-    .prepare('last_attendance');
-  return async (userId) => (await query.execute({ userId }))[0] ?? null;
+/** A condition on `attendanceRecords`. */
+export function isLastRecordOf(userId: Placeholder): SQL {
+  return sql`${attendanceRecords.userId} = ${userId}
+    and ${seq} = (select max(seq) from attendance_records where user_id = ${userId})`;
 }

@@ -1,29 +1,43 @@
-import { preparePendingApprovals } from '../approvals/lists.ts';
-import { prepareLastRecord } from '../attendance/history.ts';
+import type { Role } from '@sitehand/core';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { pendingApprovalsOf } from '../approvals/lists.ts';
+import { isLastRecordOf } from '../attendance/history.ts';
+import { attendanceRecords } from '../attendance/tables.ts';
+import { onlyRow } from '../db/database.ts';
+import { users } from '../directory/tables.ts';
 import type { Routes } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
 import { isOnApprovedLeave } from '../requests/leave-between.ts';
-import { prepareOpenRequests } from '../requests/list.ts';
+import { openRequestsOf } from '../requests/list.ts';
 import { prepareCurrentShift } from '../shifts/current-shift.ts';
-import { prepareCriticalCount } from '../stock/critical.ts';
-import { prepareOrdersOnHome } from '../work-orders/home.ts';
+import { criticalCountFor } from '../stock/critical.ts';
+import { ordersOnHome } from '../work-orders/home.ts';
+
+const me = sql.placeholder('me');
+const holds = (role: Role): SQL => sql`${role} = any(${users.roles})`;
 
 export function homeRoutes(parts: Parts): Routes<'home'> {
-  const { db } = parts;
-  const lastRecordOf = prepareLastRecord(db);
-  const pendingApprovalsOf = preparePendingApprovals(db);
   const currentShift = prepareCurrentShift(parts, isOnApprovedLeave);
-  const ordersOnHome = prepareOrdersOnHome(db);
-  const openRequestsOf = prepareOpenRequests(db);
-  const criticalCount = prepareCriticalCount(db);
+  // One statement, since a round trip costs more than any of its parts.
+  const summary = parts.db
+    .select({
+      lastRecord: attendanceRecords,
+      pendingApprovals: sql<number | null>`
+        coalesce(${pendingApprovalsOf(me)}, case when ${holds('approver')} then 0 end)`,
+      ...ordersOnHome(me, holds('supervisor')),
+      openRequests: openRequestsOf(me),
+      criticalStock: sql<number | null>`
+        case when ${holds('warehouse')} then ${criticalCountFor(me)} end`,
+    })
+    .from(users)
+    .leftJoin(attendanceRecords, isLastRecordOf(me))
+    .where(eq(users.id, me))
+    .prepare('home');
+
   return {
     getHome: async ({ actor }) => ({
-      lastRecord: await lastRecordOf(actor.id),
-      pendingApprovals: await pendingApprovalsOf(actor),
-      ...(await ordersOnHome(actor)),
-      openRequests: await openRequestsOf(actor),
+      ...onlyRow(await summary.execute({ me: actor.id })),
       shift: await currentShift(actor),
-      criticalStock: await criticalCount(actor),
     }),
   };
 }

@@ -1,7 +1,7 @@
 import type { Checked, Paged, RequestSummary } from '@sitehand/core';
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
-import { onlyRow, type Database } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { manyUnits, pageAmongNewest } from '../db/many-units.ts';
 import { below, pageBySeq } from '../db/paging.ts';
 import { managedUnitIds } from '../directory/managers.ts';
@@ -52,11 +52,6 @@ export async function listRequests(
 }
 
 /** How many of a person's own requests are not yet finished. */
-export function prepareOpenRequests(db: Database): (actor: Actor) => Promise<number> {
-  const query = db
-    .select({ open: count() })
-    .from(requests)
-    .where(and(eq(requests.requesterId, sql.placeholder('id')), isUnfinished))
-    .prepare('open_requests');
-  return async ({ id }) => onlyRow(await query.execute({ id })).open;
+export function openRequestsOf(requesterId: Placeholder): SQL<number> {
+  return sql`(select count(*)::integer from requests where requester_id = ${requesterId} and ${isUnfinished})`;
 }

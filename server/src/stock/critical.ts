@@ -1,7 +1,7 @@
 import type { Checked, Output } from '@sitehand/core';
-import { and, count, eq, isNotNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
-import { onlyRow, type Database } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { pageOf } from '../db/paging.ts';
 import { alphabetical } from '../directory/name-order.ts';
 import { products, warehouses } from '../directory/tables.ts';
@@ -49,13 +49,7 @@ export async function listCriticalStock(
   return { ...pageOf(items, limit, () => cursor + limit), total: rows[0]?.total ?? 0 };
 }
 
-/** Home's count, which is null without the warehouse role. */
-export function prepareCriticalCount(db: Database): (actor: Actor) => Promise<number | null> {
-  const query = db
-    .select({ total: count() })
-    .from(stockBalances)
-    .where(isCriticalFor(sql.placeholder('keeperId')))
-    .prepare('critical_stock_count');
-  return async ({ id, roles }) =>
-    roles.includes('warehouse') ? onlyRow(await query.execute({ keeperId: id })).total : null;
+/** Home's count. */
+export function criticalCountFor(keeperId: Placeholder): SQL<number> {
+  return sql`(select count(*)::integer from stock_balances where ${isCriticalFor(keeperId)})`;
 }
