@@ -49,6 +49,16 @@ test('with a screen reader a banner stays until it is dismissed', async () => {
   expect(shows('First')).toBe(false);
 });
 
+test('while the app reopens, the screens that are gone take no more alerts', async () => {
+  const { send, launch, services } = await workersPhone();
+  services.device.vibrate = jest.fn();
+  services.vault.read = () => new Promise(() => {});
+  await launch();
+
+  await send({ title: 'First' });
+  expect(services.device.vibrate).not.toHaveBeenCalled();
+});
+
 test('a row opens its record and is then read; one that is no longer mine says so', async () => {
   const { assign, send, fake } = await workersPhone();
   await assign();

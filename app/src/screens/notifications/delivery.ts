@@ -51,6 +51,10 @@ export function deliverAlerts(store: Store<State>, { device, push, systemAlerts 
     }
   }
 
+  // On reopening, the last store is still listening and would take banners that it cannot show.
+  // Taking its place and leaving at once stops the channel until this store is ready.
+  push.onMessage(() => {})();
+
   store.subscribe(() => {
     const before = status;
     status = store.getState().session.status;
