@@ -16,6 +16,13 @@ body,
   scrollbar-width: none;
 }
 
+/* Text as a phone lays it out: it breaks a long word, and shrinks in a row only when told to. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* A desktop browser has no notch, so the element that measures the safe area is given a phone's. */
 div[style*='safe-area-inset'] {
   padding-top: 50px !important;
