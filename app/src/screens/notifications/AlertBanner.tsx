@@ -21,6 +21,8 @@ import { alertsFor, type Alert } from './alerts-for';
 import { kindLooks } from './kinds';
 import { leaveMs, useBanner } from './useBanner';
 
+const summaryLook = { glyph: BellRing, tone: 'accent' } as const;
+
 function Banner({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
@@ -36,11 +38,7 @@ function Banner({ alert }: { alert: Alert }): ReactElement {
       style={[styles.banner, { top: top + space.xs }, leaving ? motion.leave : motion.arrive]}
     >
       <Tappable aria-label={label} disabled={leaving} onPress={open} style={styles.content}>
-        <IconDisc
-          glyph={alert.kind ? kindLooks[alert.kind].glyph : BellRing}
-          tone="accent"
-          size={44}
-        />
+        <IconDisc {...(alert.kind ? kindLooks[alert.kind] : summaryLook)} size={44} />
         <Column grow>
           <Row>
             <Typography weight="bold" numberOfLines={2} style={flexible.grow}>
