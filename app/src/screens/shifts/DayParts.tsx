@@ -16,9 +16,9 @@ import { useLargeText } from '../../hooks';
 import { space } from '../../themes';
 import { badgeLooks, transferText, workedText } from './day-text';
 
-export function Badges({ badges, atEnd }: { badges: Badge[]; atEnd?: boolean }): ReactElement {
+export function Badges({ badges }: { badges: Badge[] }): ReactElement {
   return (
-    <Row gap="xs" style={[styles.badges, atEnd && styles.atEnd]}>
+    <Row gap="xs" style={styles.badges}>
       {badges.map((badge) => (
         <StatusBadge key={badge.label} {...badge} />
       ))}
@@ -102,7 +102,6 @@ export function DayRemarks({ day }: { day: ReviewDay }): ReactElement {
 
 const styles = StyleSheet.create({
   badges: { flexWrap: 'wrap', flexShrink: 1 },
-  atEnd: { justifyContent: 'flex-end' },
   title: { flexWrap: 'wrap', justifyContent: 'space-between' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   fact: { minWidth: '30%' },

@@ -90,7 +90,7 @@ function badge(name: keyof typeof badgeLooks, from?: string | null, to?: string 
 }
 
 /** Mismatched with none of the three badges: the person came early, stayed on or had no shift. */
-export function workedMore(day: ReviewDay): boolean {
+function workedMore(day: ReviewDay): boolean {
   return day.mismatched && !day.late && !day.earlyLeave;
 }
 

@@ -1,10 +1,12 @@
-import type { PlanReview, ReviewDay } from '@sitehand/core';
+import { needsReview, type PlanReview, type ReviewDay } from '@sitehand/core';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet, DetailRow, RowCard } from '../../../components';
 import { useWrite } from '../../../hooks';
-import { badgeLooks, monthName, workedMore } from '../day-text';
+import { space } from '../../../themes';
+import { badgeLooks, monthName } from '../day-text';
 import { Badges } from '../DayParts';
 import { lapses } from './useReview';
 
@@ -19,13 +21,15 @@ export function FinalizeSheet({ review, unitName, onClose }: FinalizeSheetProps)
   const finalizing = useWrite('finalizeShiftPlan');
   const countOf = (test: (day: ReviewDay) => boolean): number => review.days.filter(test).length;
   const missingOuts = countOf((day) => day.missingOut);
+  const mismatched = countOf(needsReview);
+  const others = countOf((day) => needsReview(day) && !lapses.some((lapse) => day[lapse]));
   const badges = [
     ...lapses.map((lapse) => ({
       badge: t(`badge.${lapse}`),
       tone: badgeLooks[lapse].tone,
       count: countOf((day) => day[lapse]),
     })),
-    { badge: t('finalize.other'), tone: badgeLooks.longer.tone, count: countOf(workedMore) },
+    { badge: t('finalize.other'), tone: badgeLooks.longer.tone, count: others },
   ]
     .filter(({ count }) => count > 0)
     .map(({ tone, ...counted }) => ({ tone, label: t('badge.counted', counted) }));
@@ -56,10 +60,10 @@ export function FinalizeSheet({ review, unitName, onClose }: FinalizeSheetProps)
           label={t('finalize.transferred')}
           value={countOf((day) => day.source === 'attendance')}
         />
-        <DetailRow
-          label={t('finalize.mismatched')}
-          value={badges.length ? <Badges badges={badges} atEnd /> : t('finalize.none')}
-        />
+        <View style={badges.length > 0 && styles.badged}>
+          <DetailRow label={t('finalize.mismatched')} value={mismatched || t('finalize.none')} />
+          <Badges badges={badges} />
+        </View>
         {missingOuts > 0 && <DetailRow label={t('finalize.missingOuts')} value={missingOuts} />}
         {review.undecidedLeave > 0 && (
           <DetailRow label={t('finalize.undecidedLeave')} value={review.undecidedLeave} />
@@ -68,3 +72,5 @@ export function FinalizeSheet({ review, unitName, onClose }: FinalizeSheetProps)
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({ badged: { paddingBottom: space.md } });
