@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, NoteSheet, type Glyph } from '../../components';
+import { useCramped } from '../../hooks';
 import { AssignSheet, DirectSheet } from './HandOverSheets';
 import type { OrderControls } from './useOrder';
 
@@ -17,6 +18,7 @@ const glyphs: Partial<Record<OrderAction, Glyph>> = { started: Play, closed: Che
 export function OrderActions({ order, controls }: OrderActionsProps): ReactElement {
   const { t } = useTranslation('workOrders');
   const { actions, sheet, busy } = controls;
+  const cramped = useCramped();
   const usual = order.status === 'open' ? 'assigned' : 'closed';
   const main = actions.includes('started') ? 'started' : usual;
 
@@ -28,9 +30,9 @@ export function OrderActions({ order, controls }: OrderActionsProps): ReactEleme
             <Button
               key={action}
               grow
-              label={t(`actions.${action}`)}
+              label={t(cramped && action === 'directed' ? 'direct.short' : `actions.${action}`)}
               variant={action === main ? 'accent' : 'outline'}
-              glyph={action === main ? glyphs[action] : undefined}
+              glyph={action === main && !cramped ? glyphs[action] : undefined}
               busy={busy && !sheet && action === 'started'}
               inert={busy}
               onPress={() => controls.begin(action)}

@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@sitehand/core';
+import { splitDescription, type WorkOrder } from '@sitehand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Grid, MediaGallery, RecordHeading, Typography } from '../../components';
@@ -7,6 +7,8 @@ import { useLargeText } from '../../hooks';
 export function OrderFacts({ order }: { order: WorkOrder }): ReactElement {
   const { t } = useTranslation('workOrders');
   const { facility, requester } = order;
+  // A converted request's first sentence is usually the title too.
+  const { title, rest } = splitDescription(order.description);
   const facts = [
     [t('fields.category'), order.category.name],
     [t('fields.unit'), order.unit.name],
@@ -16,7 +18,7 @@ export function OrderFacts({ order }: { order: WorkOrder }): ReactElement {
 
   return (
     <>
-      <RecordHeading {...order} />
+      <RecordHeading {...order} description={title === order.title ? rest : order.description} />
       <MediaGallery media={order.media} />
       <Card>
         <Grid columns={useLargeText() ? 1 : 2}>
