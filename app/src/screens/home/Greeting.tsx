@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Column, Row, Tappable, Typography } from '../../components';
-import { useFacilityTime, useMe, useNow } from '../../hooks';
+import { useCramped, useFacilityTime, useMe, useNow } from '../../hooks';
 import { radius, space, themedStyles } from '../../themes';
 import { Bell } from '../notifications/Bell';
 
@@ -21,6 +21,7 @@ export function Greeting({ clockedIn }: { clockedIn: boolean }): ReactElement {
   const { fullName } = useMe();
   const now = useFacilityTime().local(useNow());
   const [name = ''] = fullName.trim().split(' ');
+  const greeting = useCramped() ? 'short' : partOfDay(now.hour());
 
   return (
     <Row gap="md" style={styles.pill}>
@@ -30,7 +31,7 @@ export function Greeting({ clockedIn }: { clockedIn: boolean }): ReactElement {
       </Tappable>
       <Column grow>
         <Typography role="heading" weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {t(`greeting.${partOfDay(now.hour())}`, { name })}
+          {t(`greeting.${greeting}`, { name })}
         </Typography>
         <Typography variant="caption" color="soft" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {now.format('dddd D MMMM')}

@@ -10,40 +10,46 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid, Section, ToolTile } from '../../components';
-import { useLargeText, useMe, useRead } from '../../hooks';
+import { useCramped, useLargeText, useMe, useRead } from '../../hooks';
 
 /** A tile for each module that the person's roles open. */
 export function Tools(): ReactElement {
   const { t } = useTranslation('home');
+  const largeText = useLargeText();
+  const wide = useCramped() && !largeText;
   const navigation = useNavigation();
   const me = useMe();
   const { data: home } = useRead('getHome', {});
   const isManager = me.managedUnits.length > 0;
   return (
     <Section title={t('tools.title')} aside={me.unit.name}>
-      <Grid columns={useLargeText() ? 2 : 4}>
+      <Grid columns={largeText || wide ? 2 : 4}>
         <ToolTile
           label={t('tools.attendance')}
           glyph={MapPinCheck}
           tone="good"
+          wide={wide}
           onPress={() => navigation.navigate('Attendance')}
         />
         <ToolTile
           label={t('tools.workOrders')}
           glyph={Wrench}
           tone="info"
+          wide={wide}
           onPress={() => navigation.navigate('Tabs', { screen: 'Work' })}
         />
         <ToolTile
           label={t('tools.requests')}
           glyph={Inbox}
           tone="warn"
+          wide={wide}
           onPress={() => navigation.navigate('Tabs', { screen: 'Requests' })}
         />
         <ToolTile
           label={t('tools.myShifts')}
           glyph={CalendarDays}
           tone="away"
+          wide={wide}
           onPress={() => navigation.navigate('Tabs', { screen: 'Shifts' })}
         />
         {(me.roles.includes('approver') || typeof home?.pendingApprovals === 'number') && (
@@ -51,6 +57,7 @@ export function Tools(): ReactElement {
             label={t('tools.approvals')}
             glyph={Signature}
             tone="away"
+            wide={wide}
             onPress={() => navigation.navigate('Approvals')}
           />
         )}
@@ -59,6 +66,7 @@ export function Tools(): ReactElement {
             label={t('tools.warehouse')}
             glyph={Warehouse}
             tone="warn"
+            wide={wide}
             onPress={() => navigation.navigate('Warehouse')}
           />
         )}
@@ -67,6 +75,7 @@ export function Tools(): ReactElement {
             label={t('tools.planShifts')}
             glyph={CalendarPlus}
             tone="info"
+            wide={wide}
             onPress={() => navigation.navigate('PlanShifts')}
           />
         )}
@@ -75,6 +84,7 @@ export function Tools(): ReactElement {
             label={t('tools.reviewPlan')}
             glyph={CalendarCheck}
             tone="good"
+            wide={wide}
             onPress={() => navigation.navigate('ReviewPlan')}
           />
         )}
