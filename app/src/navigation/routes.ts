@@ -20,7 +20,7 @@ export type StackParams = {
   NewRequest: { type: RequestType; draftId?: string };
   NewSlip: { type: SlipType; warehouseId: string; counterparty?: string; products?: Product[] };
   Notifications: undefined;
-  PlanShifts: { unitId: string; month: string } | undefined;
+  PlanShifts: { unitId: string; month: string; date?: string; personName?: string } | undefined;
   Profile: undefined;
   Request: { id: string; changesKept?: boolean };
   ReviewPlan: undefined;

@@ -113,6 +113,16 @@ test('the review names each mismatch, takes a note, and counts what Finalize lea
     shows(text);
   await press('Keep reviewing');
 
+  await press(/Wed 2 Dec/);
+  await press('Change this day in the plan');
+  await press(/^Bo Lind, Wednesday 2 December/);
+  await press('Off', 'radio');
+  await press('Set day off');
+  await press('Save');
+  await press('Back');
+  shows('No clock-out');
+  expect(screen.queryByText('No record')).toBeNull();
+
   await press(/^Month:/);
   await press(/January 2027/, 'radio');
   shows('This month can be finalized from 1 February, 00:00.');

@@ -17,7 +17,7 @@ export function PlanShiftsScreen({ route }: ScreenProps<'PlanShifts'>): ReactEle
   const { t } = useTranslation('shifts');
   const choice = usePlanChoice('plan', route.params);
   const roster = useRoster(choice);
-  const week = useWeek(choice.month);
+  const week = useWeek(choice.month, route.params?.date);
   const largeText = useLargeText();
   const [wanted, setWanted] = useState<UnitMonth>();
   const { plan, refusal, unsaved } = roster;
@@ -44,6 +44,7 @@ export function PlanShiftsScreen({ route }: ScreenProps<'PlanShifts'>): ReactEle
         roster={roster}
         month={choice.month}
         week={week.days}
+        initialQuery={route.params?.personName}
         header={largeText && controls}
       />
       {!!refusal && (

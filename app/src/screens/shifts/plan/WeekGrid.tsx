@@ -24,6 +24,7 @@ interface WeekGridProps {
   roster: Roster;
   month: string;
   week: WeekDay[];
+  initialQuery?: string;
   /** What scrolls above the rows. */
   header: ReactNode;
 }
@@ -50,10 +51,16 @@ function NoRows({ roster, month }: Pick<WeekGridProps, 'roster' | 'month'>): Rea
 }
 
 /** Everyone's week, and the sheet that a cell opens. */
-export function WeekGrid({ roster, month, week, header }: WeekGridProps): ReactElement {
+export function WeekGrid({
+  roster,
+  month,
+  week,
+  initialQuery = '',
+  header,
+}: WeekGridProps): ReactElement {
   const { t } = useTranslation('shifts');
   const { lines, wall } = roster;
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const [cell, setCell] = useState<PersonDay>();
   const openCell = useCallback(
     (userId: string, date: string) => startTransition(() => setCell({ userId, date })),

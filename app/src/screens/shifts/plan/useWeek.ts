@@ -17,15 +17,16 @@ export interface Week {
   goTo: (place: number) => void;
 }
 
-/** The week of a month that the grid shows: at first today's, or else the month's first. */
-export function useWeek(month: string): Week {
+/** The week of a month that the grid shows: at first that of `sought` or today, or else its first. */
+export function useWeek(month: string, sought?: string): Week {
   const today = useFacilityTime().date();
   const [chosen, choose] = useState<{ month: string; place: number }>();
   const weeks = useMemo(
     () => weeksOfMonth(month).map((dates) => dates.map((date) => ({ date, name: longDate(date) }))),
     [month],
   );
-  const opensOn = monthOf(today) === month ? today : `${month}-01`;
+  const wanted = sought ?? today;
+  const opensOn = monthOf(wanted) === month ? wanted : `${month}-01`;
   const place =
     chosen?.month === month
       ? chosen.place

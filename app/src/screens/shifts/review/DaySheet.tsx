@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { dayNoteSchema, type PlanHead, type ReviewDay, type WorkedTimes } from '@sitehand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import {
   NoteSheet,
   RowCard,
   Sheet,
+  TextButton,
   Typography,
   type OpenProps,
 } from '../../../components';
@@ -22,10 +24,17 @@ interface DaySheetProps extends OpenProps {
 /** A day's hours and its note, which a draft lets the manager change. */
 export function DaySheet({ plan, day, name, ...open }: DaySheetProps): ReactElement {
   const { t } = useTranslation('shifts');
+  const navigation = useNavigation();
   const noting = useWrite('noteShiftDay');
   const withHours = (times: string, from: string | null, to: string | null): string =>
     from && to ? t('day.withHours', { times, hours: durationText(from, to) }) : times;
   const worked = (run: WorkedTimes): string => withHours(workedText(run), run.firstIn, run.lastOut);
+
+  function openPlan(): void {
+    const { unitId, month } = plan;
+    open.onClose();
+    navigation.navigate('PlanShifts', { unitId, month, date: day.date, personName: name });
+  }
 
   const sheet = { ...open, title: name, subtitle: longDate(day.date) };
   const hours = (
@@ -63,6 +72,7 @@ export function DaySheet({ plan, day, name, ...open }: DaySheetProps): ReactElem
       onSend={(note) => noting.send({ id: plan.id, userId: day.userId, date: day.date, note })}
     >
       {hours}
+      <TextButton label={t('review.changeDay')} onPress={openPlan} />
     </NoteSheet>
   );
 }
