@@ -48,6 +48,15 @@ test('each refusal says what to do and sends nothing; A5: without the simulator 
   expect(phone.types()).toEqual(['in']);
 });
 
+test('a server that is down is not blamed on a phone that has a network', async () => {
+  const phone = await openAttendance();
+  await phone.set({ inForeground: false });
+  phone.fake.reachable = false;
+  await phone.set({ inForeground: true });
+  await pass(1000);
+  shows('Cannot reach the server');
+});
+
 test('A1: with location switched off since the morning, Clock out gives the reason and resends nothing', async () => {
   const phone = await openAttendance();
   await press('Clock in');

@@ -55,6 +55,8 @@ function obstacle(
   if (!hasAdvice(code))
     return { glyph: CircleAlert, tone: 'warn', title: message, hint: t('advice.other') };
   const text = { glyph: glyphs[code], tone: 'warn', title: message } as const;
+  if (code === 'offline' && wifi && wifi.kind !== 'none')
+    return { ...text, title: t('unreachable.title'), hint: t('unreachable.hint') };
   if (code !== 'wrong_wifi') return { ...text, hint: t(`advice.${code}`) };
   if (allowedSsids.length === 0) return { ...text, hint: t('advice.noNetworks') };
   if (wifi?.kind === 'wifi' && allowedSsids.includes(wifi.ssid))
