@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCramped } from '../../hooks';
 import type { Tone } from '../../themes';
 import { IconDisc, type Glyph } from '../basics/Icon';
 import { Column } from '../basics/Layout';
@@ -34,11 +35,12 @@ export function ConfirmSheet({
   ...open
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation('kit');
+  const cramped = useCramped();
   return (
     <Sheet {...open} title={title} headless>
       <Column gap="md" style={styles.centred}>
-        <IconDisc glyph={glyph} tone={tone} size={64} />
-        <Column gap="xs">
+        {!cramped && <IconDisc glyph={glyph} tone={tone} size={64} />}
+        <Column gap="xs" style={styles.words}>
           <Typography role="heading" variant="title" align="center">
             {title}
           </Typography>
@@ -57,4 +59,7 @@ export function ConfirmSheet({
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center' },
+  words: { alignSelf: 'stretch' },
+});

@@ -37,7 +37,7 @@ function Identity(): ReactElement {
       <View style={styles.ring}>
         <Avatar name={fullName} size={84} />
       </View>
-      <Column>
+      <Column style={styles.names}>
         <Typography variant="title" align="center">
           {fullName}
         </Typography>
@@ -136,6 +136,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.accent,
     borderRadius: radius.pill,
   },
+  names: { alignSelf: 'stretch' },
   roles: { flexWrap: 'wrap', justifyContent: 'center' },
   theme: { paddingBottom: space.lg },
 }));

@@ -14,6 +14,7 @@ import {
   TextButton,
   type ButtonProps,
 } from '../../components';
+import { useCramped } from '../../hooks';
 import { mayHaveLanded } from '../../utils/failures';
 import { PinnedCallout } from './PinnedCallout';
 import type { DraftForm } from './useDraftForm';
@@ -34,6 +35,7 @@ export function DraftPage({ draft, button, problem, children }: DraftPageProps):
   const scroll = useRef<ScrollView>(null);
   const [discarding, setDiscarding] = useState(false);
   const { form, saved, failure, sent } = draft;
+  const naming = useCramped() ? 'name' : 'request';
 
   useEffect(() => {
     if (sent && focused) navigation.dispatch(StackActions.replace('Request', sent));
@@ -58,7 +60,7 @@ export function DraftPage({ draft, button, problem, children }: DraftPageProps):
 
   return (
     <Page>
-      <PageHeader title={t(`types.${form.values.type}.request`)}>
+      <PageHeader title={t(`types.${form.values.type}.${naming}`)}>
         {saved && <StatusBadge label={t('draft.saved')} tone="neutral" />}
       </PageHeader>
       <PageScroll ref={scroll} gap="lg">

@@ -2,6 +2,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, Loaded, Page, PageHeader, PageScroll, StatusBadge } from '../../components';
+import { useCramped } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestBadge } from './request-text';
 import { RequestActions } from './RequestActions';
@@ -15,9 +16,10 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactElement {
   const { id, changesKept } = route.params;
   const controls = useRequest(id);
   const { read, live } = controls;
+  const naming = useCramped() ? 'name' : 'request';
   return (
     <Page>
-      <PageHeader title={read.data ? t(`types.${read.data.type}.request`) : t('detail.title')}>
+      <PageHeader title={read.data ? t(`types.${read.data.type}.${naming}`) : t('detail.title')}>
         {read.data && <StatusBadge {...requestBadge(read.data.status)} />}
       </PageHeader>
       <PageScroll read={read}>
