@@ -56,6 +56,9 @@ test('check 7: a 40 s video plays, and the timeline moves by itself, with or wit
   await manager.page.getByRole('radio', { name: 'Plumbing' }).click();
   await expectSoundScreen(manager);
   await manager.button('Create work order').click();
+  await expect(manager.button('Assign')).toBeVisible();
+  await expect(manager.text('The trap drips.')).toBeVisible();
+  await manager.button('Back').click();
   await expect(manager.button(/^WO-1001/)).toBeVisible();
   await expectSoundScreen(manager);
 

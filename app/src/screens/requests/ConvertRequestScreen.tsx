@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { conversionSchema, splitDescription, type RequestDetail } from '@sitehand/core';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -32,7 +32,7 @@ function ConversionForm({ request, onConverted }: ConversionFormProps): ReactEle
   const categories = useRead('listCategories', {});
   const units = useRead('listUnits', {});
   const convert = useWrite('convertRequest');
-  const [converted, setConverted] = useState(false);
+  const [converted, setConverted] = useState<RequestDetail>();
   const { id, unitId, description, requester } = request;
 
   const form = useForm({
@@ -47,13 +47,15 @@ function ConversionForm({ request, onConverted }: ConversionFormProps): ReactEle
     async onSubmit(conversion) {
       const { data } = await convert.send(conversion);
       if (data) onConverted(data);
-      setConverted(!!data);
+      setConverted(data);
     },
   });
 
   // After the next drawing, which takes the guard away.
   useEffect(() => {
-    if (converted) navigation.goBack();
+    const order = converted?.workOrder;
+    if (order) navigation.dispatch(StackActions.replace('WorkOrder', { id: order.id }));
+    else if (converted) navigation.goBack();
   }, [converted, navigation]);
 
   return (
