@@ -3,6 +3,7 @@ export * from './attendance/index.ts';
 export * from './auth/contract.ts';
 export * from './contract/index.ts';
 export * from './directory/contract.ts';
+export * from './durations.ts';
 export * from './home/contract.ts';
 export * from './media/index.ts';
 export * from './notifications/index.ts';

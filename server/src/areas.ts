@@ -1,4 +1,4 @@
-import type { Area } from '@sitehand/core';
+import { hourMs, type Area } from '@sitehand/core';
 import { expireDocuments } from './approvals/decide.ts';
 import { followAttempts } from './approvals/follow-attempts.ts';
 import { approvalRoutes } from './approvals/routes.ts';
@@ -23,8 +23,6 @@ import { requestRoutes } from './requests/routes.ts';
 import { shiftRoutes } from './shifts/routes.ts';
 import { stockRoutes } from './stock/routes.ts';
 import { workOrderRoutes } from './work-orders/routes.ts';
-
-const hourMs = 60 * 60 * 1000;
 
 /** The one place where areas meet: what one must do inside another's transaction is handed in here. */
 export function assembleRoutes(parts: Parts, room: WaitingRoom): Routes<Area> {

@@ -8,13 +8,13 @@ import { listenForNotifications } from './notifications/listener.ts';
 import { createWaitingRoom } from './notifications/waiting-room.ts';
 import type { Parts } from './parts.ts';
 
-export interface ServerAddress {
+interface ServerAddress {
   host: string;
   port: number;
   trustProxy?: TrustProxy;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Takes no new calls, and resolves once those under way are answered. */
   stop: () => Promise<void>;

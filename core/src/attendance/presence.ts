@@ -16,8 +16,8 @@ export interface Position extends Point {
 export type Fence = Pick<Facility, 'lat' | 'lng' | 'radiusM'>;
 type Site = Fence & Pick<Facility, 'allowedSsids' | 'allowedBssids'>;
 
-export type PositionRefusal = 'mock_location' | 'stale_fix' | 'poor_accuracy' | 'outside_area';
-export type PresenceRefusal = PositionRefusal | 'wrong_wifi';
+type PositionRefusal = 'mock_location' | 'stale_fix' | 'poor_accuracy' | 'outside_area';
+type PresenceRefusal = PositionRefusal | 'wrong_wifi';
 type Measured<Code extends string> = Ruling<unknown, Code> & { distanceM: number };
 
 function rulePosition(

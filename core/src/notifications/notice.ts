@@ -13,12 +13,20 @@ export interface Notice {
   read: boolean;
 }
 
+export type AlertText = Pick<Notice, 'title' | 'body'>;
+
 /** An event tells a person of a record once, by the first notice that names them. */
 export function oncePerPerson(notices: Notice[]): Notice[] {
   const told = new Set<string>();
   return notices.filter(
     ({ userId, targetId }) => !told.has(userId + targetId) && told.add(userId + targetId),
   );
+}
+
+/** Where two areas tell of one event, whoever `preferred` names gets none of the `usual` notices. */
+export function preferNotices(preferred: Notice[], usual: Notice[]): Notice[] {
+  const told = new Set(preferred.map(({ userId }) => userId));
+  return [...preferred, ...usual.filter(({ userId }) => !told.has(userId))];
 }
 
 /** Someone's own text, cut to one short line for an alert. */

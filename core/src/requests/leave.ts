@@ -1,3 +1,4 @@
+import { dayMs } from '../durations.ts';
 import { refuse, type Refusal, type Ruling } from '../refusal.ts';
 
 export const maxLeaveDays = 366;
@@ -8,7 +9,6 @@ export interface LeaveDates {
   leaveEnd: string;
 }
 
-const dayMs = 24 * 60 * 60 * 1000;
 const monthNames =
   'January February March April May June July August September October November December';
 

@@ -1,12 +1,11 @@
 import type { Person } from '../contract/fields.ts';
-import { excerpt, type Notice } from '../notifications/notice.ts';
+import { excerpt, type AlertText, type Notice } from '../notifications/notice.ts';
 import type { RequestStatus, RequestSummary } from './contract.ts';
 import { describeLeaveDates, type LeaveDates } from './leave.ts';
 import type { RequestStep } from './steps.ts';
 import { splitDescription } from './title.ts';
 
 type Told = Pick<RequestSummary, 'id' | 'type' | 'description' | 'leaveStart' | 'leaveEnd'>;
-type AlertText = Pick<Notice, 'title' | 'body'>;
 
 const wording: Record<RequestStatus, { state: string; deed: string }> = {
   submitted: { state: 'submitted', deed: 'sent' },

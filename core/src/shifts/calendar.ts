@@ -1,6 +1,4 @@
-export const minuteMs = 60_000;
-export const hourMs = 60 * minuteMs;
-const dayMs = 24 * hourMs;
+import { dayMs } from '../durations.ts';
 
 /** From one instant up to another, in epoch milliseconds. */
 export interface Span {

@@ -1,12 +1,5 @@
-import {
-  addDays,
-  lengthOf,
-  minuteMs,
-  overlaps,
-  sharedTime,
-  type Span,
-  type WallClock,
-} from './calendar.ts';
+import { minuteMs } from '../durations.ts';
+import { addDays, lengthOf, overlaps, sharedTime, type Span, type WallClock } from './calendar.ts';
 import type { Stay } from './stays.ts';
 
 export type Dated<Value> = Value & { date: string };

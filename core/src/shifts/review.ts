@@ -1,4 +1,5 @@
-import { addDays, minuteMs, type WallClock } from './calendar.ts';
+import { minuteMs } from '../durations.ts';
+import { addDays, type WallClock } from './calendar.ts';
 import type { ReviewDay, WorkedTimes } from './days.ts';
 import { keepInSight, keepSettled, matchStays, type Work } from './matching.ts';
 import {
@@ -51,7 +52,7 @@ function judgeDay(entry: PlanEntry, work: Work[], now: number, wall: WallClock):
   });
 }
 
-export interface PersonHistory {
+interface PersonHistory {
   userId: string;
   entries: readonly PlanEntry[];
   /** Oldest first. */

@@ -1,5 +1,6 @@
 import type { AttendanceType } from '../attendance/contract.ts';
-import { hourMs, lengthOf, minuteMs, sharedTime, type Span } from './calendar.ts';
+import { hourMs, minuteMs } from '../durations.ts';
+import { lengthOf, sharedTime, type Span } from './calendar.ts';
 
 export interface ClockEvent {
   type: AttendanceType;

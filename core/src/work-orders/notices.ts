@@ -5,7 +5,7 @@ import { describeOrderDeed, type OrderDeed } from './steps.ts';
 type Told = Pick<WorkOrder, 'id' | 'number' | 'title' | 'locationText'>;
 
 /** Ids, as the order stands after the deed. */
-export interface OrderAudience {
+interface OrderAudience {
   assignee?: string | null;
   formerAssignee?: string | null;
   supervisor?: string | null;

@@ -9,10 +9,10 @@ export type OrderStep =
   | { action: 'closed'; payload: { note: string } };
 export type OrderAction = OrderStep['action'];
 
-export type OrderState = Pick<WorkOrder, 'status' | 'unitId' | 'assigneeId' | 'closingNote'>;
+type OrderState = Pick<WorkOrder, 'status' | 'unitId' | 'assigneeId' | 'closingNote'>;
 type Judged = OrderState & { category: { assigneeMayClose: boolean } };
 
-export interface OrderActor {
+interface OrderActor {
   id: string;
   /** Whether they manage the unit that the order is in now. */
   manages: boolean;

@@ -1,5 +1,6 @@
 import {
   mayDecideDocument,
+  preferNotices,
   unsignedApprovers,
   type DocumentKind,
   type DocumentStatus,
@@ -8,7 +9,7 @@ import {
 } from '@sitehand/core';
 import { and, eq, lte } from 'drizzle-orm';
 import { onlyRow, type Transaction } from '../db/database.ts';
-import { users } from '../directory/tables.ts';
+import { personColumns, users } from '../directory/tables.ts';
 import { orRefuse } from '../http/errors.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Parts } from '../parts.ts';
@@ -59,10 +60,8 @@ async function decide(
   const { status, by, at } = verdict;
   await end(tx, document, status, at);
   const theirs = await onDecided(tx, { ...verdict, documentId: document.id, kind: document.kind });
-  const ours = (status === 'signed' ? signedNotices : rejectedNotices)(document, by).filter(
-    ({ userId }) => !theirs.some((notice) => notice.userId === userId),
-  );
-  await notify(tx, [...theirs, ...ours], at);
+  const ours = (status === 'signed' ? signedNotices : rejectedNotices)(document, by);
+  await notify(tx, preferNotices(theirs, ours), at);
 }
 
 /** Follows a signed record. The last approver's makes the document signed. */
@@ -74,8 +73,7 @@ export async function countSignature(
   at: Date,
 ): Promise<void> {
   if (unsignedApprovers(document).length > 1) return stopWaiting(tx, document.id, [approverId]);
-  const { id, fullName } = users;
-  const by = onlyRow(await tx.select({ id, fullName }).from(users).where(eq(id, approverId)));
+  const by = onlyRow(await tx.select(personColumns).from(users).where(eq(users.id, approverId)));
   await decide(tx, onDecided, document, { status: 'signed', by, reason: null, at });
 }
 

@@ -1,7 +1,11 @@
-import { excerpt, unsignedApprovers, type Notice, type Person } from '@sitehand/core';
+import {
+  excerpt,
+  unsignedApprovers,
+  type AlertText,
+  type Notice,
+  type Person,
+} from '@sitehand/core';
 import type { LockedDocument } from './documents.ts';
-
-export type AlertText = Pick<Notice, 'title' | 'body'>;
 
 export function documentNotices(
   documentId: string,

@@ -1,8 +1,8 @@
-import { mayDecideDocument, type Notice } from '@sitehand/core';
+import { mayDecideDocument, type AlertText, type Notice } from '@sitehand/core';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../db/database.ts';
 import { lockDocument } from './documents.ts';
-import { documentNotices, type AlertText } from './notices.ts';
+import { documentNotices } from './notices.ts';
 import { abandonAttempts } from './records.ts';
 import { approvalListings, documents } from './tables.ts';
 

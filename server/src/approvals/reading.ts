@@ -5,8 +5,9 @@ import {
   type DocumentSummary,
 } from '@sitehand/core';
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
-import type { Database, Queryable } from '../db/database.ts';
-import { units, users } from '../directory/tables.ts';
+import type { Queryable } from '../db/database.ts';
+import { inOneSnapshot } from '../db/transactions.ts';
+import { personColumns, units, users } from '../directory/tables.ts';
 import type { Sendable } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
 import { pendingAttempt } from './attempts.ts';
@@ -20,7 +21,7 @@ export async function summariesOf(db: Queryable, ids: string[], now: Date): Prom
   const rows = await db
     .select({
       ...getTableColumns(documents),
-      submitter: { id: users.id, fullName: users.fullName, unitName: units.name },
+      submitter: { ...personColumns, unitName: units.name },
       signedIds: sql<string[]>`array(
         select approver_id from ${signatureRecords}
         where document_id = ${documents.id} and result = 'signed' order by seq)`,
@@ -50,14 +51,6 @@ const recordFields = {
   at: signatureRecords.at,
 };
 
-/** A status and the records behind it must come from one moment. */
-function inOneSnapshot<Result>(
-  db: Database,
-  read: (tx: Queryable) => Promise<Result>,
-): Promise<Result> {
-  return db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
-}
-
 export function readDocument(
   { db, clock }: Parts,
   readerId: string,
@@ -67,7 +60,7 @@ export function readDocument(
     const now = clock.now();
     const document = visibleTo(readerId, (await summariesOf(tx, [id], now))[0]);
     const approvers = await tx
-      .select({ id: users.id, fullName: users.fullName })
+      .select(personColumns)
       .from(users)
       .where(inArray(users.id, document.approverIds))
       .orderBy(sql`array_position(${sql.param(document.approverIds)}::uuid[], ${users.id})`);

@@ -1,15 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import type { Checked, DocumentDetail, DocumentKind, Notice, Person } from '@sitehand/core';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import type {
+  AlertText,
+  Checked,
+  DocumentDetail,
+  DocumentKind,
+  Notice,
+  Person,
+} from '@sitehand/core';
+import { and, eq, inArray } from 'drizzle-orm';
 import { onlyRow, type Transaction } from '../db/database.ts';
+import { takeTurn } from '../db/transactions.ts';
 import { users } from '../directory/tables.ts';
 import type { FileStore } from '../files/file-store.ts';
-import { HttpError, idTaken } from '../http/errors.ts';
+import { HttpError, idTaken, invalidField } from '../http/errors.ts';
 import type { Upload } from '../http/uploads.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Parts } from '../parts.ts';
-import { documentNotices, submittedAlert, type AlertText } from './notices.ts';
+import { documentNotices, submittedAlert } from './notices.ts';
 import { pdfName, requirePdf, sha256Of } from './pdf-file.ts';
 import { approvalListings, documents } from './tables.ts';
 
@@ -73,16 +81,14 @@ export async function submitUpload(
 
   return db.transaction(async (tx) => {
     // The same id sent twice at once: the second waits here, and then finds the first.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+    await takeTurn(tx, id);
     const [earlier] = await tx.select().from(documents).where(eq(documents.id, id));
     if (earlier && earlier.submittedBy !== submitter.id) throw idTaken();
     if (earlier) return { id, isNew: false };
 
     const now = clock.now();
     const expiresAt = expiry ? new Date(expiry) : undefined;
-    if (expiresAt && expiresAt <= now) {
-      throw new HttpError(422, 'invalid_field', 'expiresAt has passed', { field: 'expiresAt' });
-    }
+    if (expiresAt && expiresAt <= now) throw invalidField('expiresAt', 'expiresAt has passed');
     await requireActive(tx, approverIds);
     const submission = {
       ...{ id, title, pdf, approverIds, expiresAt },

@@ -1,10 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
+import { dayMs } from '@sitehand/core';
 import { lte } from 'drizzle-orm';
 import type { Queryable } from '../db/database.ts';
 import type { Parts } from '../parts.ts';
 import { sessions } from './tables.ts';
 
-export const sessionLifetimeMs = 30 * 24 * 60 * 60 * 1000;
+export const sessionLifetimeMs = 30 * dayMs;
 
 export function hashToken(token: string): string {
   return hash('sha256', token);

@@ -17,7 +17,15 @@ export async function managedUnitIds(db: Queryable, personId: string): Promise<s
   return rows.map(({ id }) => id);
 }
 
-export type Manager = Person & { unitName: string };
+export async function managesUnit(
+  db: Queryable,
+  personId: string,
+  unitId: string,
+): Promise<boolean> {
+  return (await managedUnitIds(db, personId)).includes(unitId);
+}
+
+type Manager = Person & { unitName: string };
 
 /** A unit's managers, nearest first. The first is its supervisor. */
 export async function managersOf(db: Queryable, unitId: string): Promise<Manager[]> {

@@ -1,6 +1,7 @@
 import type { Paged } from '@sitehand/core';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { decimalText } from '../db/columns.ts';
 import { pageOf, type PageRequest } from '../db/paging.ts';
 import { notFound } from '../http/errors.ts';
 import type { Routes } from '../http/handler.ts';
@@ -8,7 +9,15 @@ import type { Parts } from '../parts.ts';
 import { managersOf } from './managers.ts';
 import { alphabetical } from './name-order.ts';
 import { prepareProfile } from './profile.ts';
-import { categories, facilities, products, units, users, warehouses } from './tables.ts';
+import {
+  categories,
+  facilities,
+  personColumns,
+  products,
+  units,
+  users,
+  warehouses,
+} from './tables.ts';
 
 interface Unordered<Row> {
   orderBy(...by: (SQL | PgColumn)[]): {
@@ -34,7 +43,7 @@ export function directoryRoutes(parts: Parts): Routes<'directory'> {
   const profileOf = prepareProfile(parts);
   const product = {
     ...getTableColumns(products),
-    criticalLevel: sql<string>`trim_scale(${products.criticalLevel})`,
+    criticalLevel: decimalText(products.criticalLevel),
   };
 
   return {
@@ -53,7 +62,7 @@ export function directoryRoutes(parts: Parts): Routes<'directory'> {
 
     listPeople({ input }) {
       const people = db
-        .select({ id: users.id, fullName: users.fullName, unitName: units.name })
+        .select({ ...personColumns, unitName: units.name })
         .from(users)
         .innerJoin(units, eq(units.id, users.unitId))
         .where(eq(users.active, true));
@@ -63,7 +72,7 @@ export function directoryRoutes(parts: Parts): Routes<'directory'> {
     async listUnitMembers({ input }) {
       if (!(await db.$count(units, eq(units.id, input.id)))) throw notFound('Unit');
       const members = db
-        .select({ id: users.id, fullName: users.fullName })
+        .select(personColumns)
         .from(users)
         .where(and(eq(users.unitId, input.id), users.active));
       const [page, [nearest]] = await Promise.all([

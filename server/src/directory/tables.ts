@@ -78,6 +78,9 @@ export const users = pgTable(
   ],
 );
 
+/** Selects a Person. */
+export const personColumns = { id: users.id, fullName: users.fullName };
+
 export const categories = pgTable('categories', {
   ...idColumn,
   name: text().notNull(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { hourMs } from '@sitehand/core';
 
 /** The media folder, which all server processes share. Names are ours, never a caller's. */
 export interface FileStore {
@@ -10,13 +11,12 @@ export interface FileStore {
   /** Moves a file in from the incoming folder. It is safely on disk when this resolves. */
   keep: (incomingPath: string, name: string) => Promise<void>;
   write: (name: string, bytes: Uint8Array) => Promise<void>;
-  read: (name: string) => Promise<Buffer>;
   remove: (name: string) => Promise<void>;
   /** Removes what a killed process left in the incoming folder. */
   removeAbandoned: () => Promise<void>;
 }
 
-const abandonedAfterMs = 60 * 60 * 1000;
+const abandonedAfterMs = hourMs;
 
 async function flush(path: string): Promise<void> {
   const handle = await open(path);
@@ -47,7 +47,6 @@ export async function openFileStore(path: string): Promise<FileStore> {
         await rm(incomingPath, { force: true });
       }
     },
-    read: (name) => readFile(join(folder, name)),
     remove: (name) => rm(join(folder, name), { force: true }),
     async removeAbandoned() {
       for (const name of await readdir(incomingFolder)) {

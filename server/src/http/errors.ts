@@ -19,6 +19,10 @@ export function notFound(what: string): HttpError {
   return new HttpError(404, 'not_found', `${what} not found`);
 }
 
+export function invalidField(field: string, message: string): HttpError {
+  return new HttpError(422, 'invalid_field', message, { field });
+}
+
 export function idTaken(): HttpError {
   return new HttpError(409, 'id_taken', 'This id belongs to another record');
 }

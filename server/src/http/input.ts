@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { hasBody, type Route } from '@sitehand/core';
 import express, { type Request, type Response } from 'express';
 import type { z } from 'zod';
-import { HttpError, notFound } from './errors.ts';
+import { HttpError, invalidField, notFound } from './errors.ts';
 
 const parseJson = promisify(express.json({ limit: '1mb' }));
 
@@ -19,7 +19,7 @@ function explain({ code, path, message }: z.core.$ZodIssue, req: Request): HttpE
   const field = path.join('.');
   if (field in req.params) return notFound('Record');
   return brokenLimits.includes(code)
-    ? new HttpError(422, 'invalid_field', message, { field })
+    ? invalidField(field, message)
     : new HttpError(400, 'malformed', message, { field });
 }
 

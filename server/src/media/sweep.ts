@@ -1,9 +1,10 @@
+import { dayMs } from '@sitehand/core';
 import { and, isNull, lt } from 'drizzle-orm';
 import type { Parts } from '../parts.ts';
 import { removeFiles } from './stored-files.ts';
 import { media } from './tables.ts';
 
-const keptUnattachedMs = 2 * 24 * 60 * 60 * 1000;
+const keptUnattachedMs = 2 * dayMs;
 
 /** Rows go first, so that nothing can be attached once its file is gone. */
 export async function removeUnattachedMedia({ db, files, clock }: Parts): Promise<void> {

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { requestNotice, type Checked, type NewServiceRequest, type Notice } from '@sitehand/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import type { Transaction } from '../db/database.ts';
+import { takeTurn } from '../db/transactions.ts';
 import { managersOf } from '../directory/managers.ts';
+import { picked } from '../directory/picked.ts';
 import { idTaken } from '../http/errors.ts';
 import type { Created } from '../http/handler.ts';
 import { attachMedia } from '../media/attach.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Parts } from '../parts.ts';
-import { picked } from '../work-orders/picked.ts';
 import { submitLeaveForm } from './leave.ts';
 import { readRequest, type Detail } from './read.ts';
 import { requestEvents, requests } from './tables.ts';
@@ -38,9 +39,7 @@ export function createRequest(
 
   return db.transaction(async (tx) => {
     // A person's submissions take turns, so each sees the one before: its id, and its dates.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtext('requests'), hashtext(${actor.id}))`,
-    );
+    await takeTurn(tx, `requests of ${actor.id}`);
     const [earlier] = await tx.select().from(requests).where(eq(requests.id, id));
     if (earlier && earlier.requesterId !== actor.id) throw idTaken();
     if (earlier) return { record: await readRequest(tx, actor, id), isNew: false };

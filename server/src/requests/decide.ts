@@ -9,7 +9,7 @@ import { eq } from 'drizzle-orm';
 import { rejectDocument, type ApprovalParts } from '../approvals/decide.ts';
 import type { Actor } from '../auth/actor.ts';
 import type { Queryable, Transaction } from '../db/database.ts';
-import { managedUnitIds } from '../directory/managers.ts';
+import { managesUnit } from '../directory/managers.ts';
 import { orRefuse } from '../http/errors.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Parts } from '../parts.ts';
@@ -28,7 +28,7 @@ async function statusesAhead(
   request: RequestRow,
   action: RequestAction,
 ): Promise<RequestStatus[]> {
-  const manages = (await managedUnitIds(db, actor.id)).includes(request.unitId);
+  const manages = await managesUnit(db, actor.id, request.unitId);
   return orRefuse(judgeRequestAction(request, { id: actor.id, manages }, action)).statuses;
 }
 

@@ -1,5 +1,6 @@
 import type { DateRange, ShiftLeave } from '@sitehand/core';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isAnyOf } from '../db/bulk.ts';
 import type { Queryable } from '../db/database.ts';
 import { users } from '../directory/tables.ts';
 import { isStandingLeave, leaveDates, requests } from './tables.ts';
@@ -22,7 +23,7 @@ export function leaveBetween(
     .innerJoin(users, eq(users.id, requests.approverId))
     .where(
       and(
-        sql`${requests.requesterId} = any(${sql.param(userIds)})`,
+        isAnyOf(requests.requesterId, userIds),
         isStandingLeave,
         sql`leave_start <= ${last} and leave_end >= ${first}`,
       ),

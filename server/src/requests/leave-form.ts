@@ -5,7 +5,7 @@ import PDFDocument from 'pdfkit';
 import { writeWithin } from './fit-text.ts';
 
 /** It names no approver: a form never changes, and may pass to the next one. */
-export interface LeaveForm extends LeaveDates {
+interface LeaveForm extends LeaveDates {
   id: string;
   description: string;
   requester: { fullName: string; username: string; facility: { name: string } };

@@ -3,7 +3,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { passDocument } from '../approvals/pass.ts';
 import { managersOf } from '../directory/managers.ts';
-import { users } from '../directory/tables.ts';
+import { personColumns, users } from '../directory/tables.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Parts } from '../parts.ts';
 import { isUnfinished, leaveDates, requestEvents, requests } from './tables.ts';
@@ -19,7 +19,7 @@ export async function passStrandedLeave({ db, clock }: Parts): Promise<void> {
       unitId: requests.unitId,
       documentId: sql<string>`${requests.documentId}`,
       fromId: approvers.id,
-      requester: { id: users.id, fullName: users.fullName },
+      requester: personColumns,
     })
     .from(requests)
     .innerJoin(approvers, eq(approvers.id, requests.approverId))

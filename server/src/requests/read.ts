@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, lte, sql, type SQL } from 'drizzle-orm'
 import type { Actor } from '../auth/actor.ts';
 import type { Queryable } from '../db/database.ts';
 import { isManagedBy } from '../directory/managers.ts';
-import { facilities, units, users } from '../directory/tables.ts';
+import { facilities, personColumns, units, users } from '../directory/tables.ts';
 import { notFound } from '../http/errors.ts';
 import type { Sendable } from '../http/handler.ts';
 import { mediaOf } from '../media/attach.ts';
@@ -15,8 +15,6 @@ export type Detail = Sendable<RequestDetail>;
 type Summary = RequestRow &
   Sendable<Omit<RequestSummary, keyof RequestRow>> &
   Pick<Detail, 'facility'> & { latestSeq: number };
-
-const person = { id: users.id, fullName: users.fullName };
 
 /** A condition on `requests`. Leave is private to the two people whom it concerns. */
 function isReadableBy({ id, unitId }: Actor): SQL {
@@ -38,7 +36,7 @@ export function summariesWhere(db: Queryable, condition: SQL | undefined): Promi
   return db
     .select({
       ...getTableColumns(requests),
-      requester: person,
+      requester: personColumns,
       facility: { id: facilities.id, name: facilities.name },
       approver: sql<LeaveApprover | null>`(
         select json_build_object(
@@ -68,7 +66,7 @@ export async function visibleRequest(db: Queryable, actor: Actor, id: string): P
 function eventsOf(db: Queryable, request: Summary): Promise<Detail['events']> {
   const { id, status, actorId, note, at, requestId, seq } = requestEvents;
   return db
-    .select({ id, status, actorId, actor: person, note, at })
+    .select({ id, status, actorId, actor: personColumns, note, at })
     .from(requestEvents)
     .leftJoin(users, eq(users.id, actorId))
     .where(and(eq(requestId, request.id), lte(seq, request.latestSeq)))
@@ -83,7 +81,7 @@ async function visibleOrderOf(
   const { id, number, title, status, locationText } = workOrders;
   const unit = { id: units.id, name: units.name };
   const [order] = await db
-    .select({ id, number, title, status, locationText, unit, assignee: person })
+    .select({ id, number, title, status, locationText, unit, assignee: personColumns })
     .from(workOrders)
     .innerJoin(units, eq(units.id, workOrders.unitId))
     .leftJoin(users, eq(users.id, workOrders.assigneeId))

@@ -9,14 +9,14 @@ import {
   type Span,
 } from '@sitehand/core';
 import { and, between, eq, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../db/bulk.ts';
 import type { Queryable } from '../db/database.ts';
 import { users } from '../directory/tables.ts';
-import { isAnyOf } from './bulk.ts';
 import type { PersonLeave } from './parts.ts';
 import { snapshotDay } from './snapshots.ts';
 import { shiftDays, shiftPlans, shiftSnapshots, type PlanRow } from './tables.ts';
 
-export interface CalendarEntry extends PlanEntry {
+interface CalendarEntry extends PlanEntry {
   /** The unit whose plan has a row for the date. */
   unitId?: string;
   final?: ReviewDay;

@@ -2,10 +2,10 @@ import { addDays, currentShiftAmong, type CurrentShift, type PlanEntry } from '@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import { users } from '../directory/tables.ts';
+import { wallClockOf } from '../directory/wall-clock.ts';
 import type { Parts } from '../parts.ts';
 import { entryOf } from './calendars.ts';
 import { shiftDays } from './tables.ts';
-import { wallClockOf } from './wall-clock.ts';
 
 /** Home's shift: the one under way, which may be last night's, or else today's. */
 export function prepareCurrentShift(

@@ -15,16 +15,16 @@ import {
 } from '@sitehand/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
+import { asRowsOf } from '../db/bulk.ts';
 import type { Queryable } from '../db/database.ts';
+import { wallClockOf } from '../directory/wall-clock.ts';
 import { refused, type HttpError } from '../http/errors.ts';
-import { asRowsOf } from './bulk.ts';
 import { isInPlan, readCalendars } from './calendars.ts';
 import { daysByMember, memberNamed, type Member } from './members.ts';
 import type { ShiftParts } from './parts.ts';
 import { changeDraft } from './plans.ts';
 import { reviewDraft } from './review.ts';
 import { shiftDays, shiftNotes, type PlanRow } from './tables.ts';
-import { wallClockOf } from './wall-clock.ts';
 
 type NewDay = Omit<typeof shiftDays.$inferInsert, 'planId'>;
 

@@ -1,10 +1,10 @@
 import { mayFinalizePlan } from '@sitehand/core';
 import { eq } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
+import { asRowsOf } from '../db/bulk.ts';
 import { onlyRow } from '../db/database.ts';
 import { units } from '../directory/tables.ts';
 import { orRefuse } from '../http/errors.ts';
-import { asRowsOf } from './bulk.ts';
 import { daysByMember } from './members.ts';
 import type { ShiftParts } from './parts.ts';
 import { changeDraft } from './plans.ts';

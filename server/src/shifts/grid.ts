@@ -7,12 +7,12 @@ import {
   weeksOfMonth,
   type ShiftPlan,
 } from '@sitehand/core';
+import { wallClockOf } from '../directory/wall-clock.ts';
 import { layLeaveOver, readCalendars } from './calendars.ts';
 import { membersOf } from './members.ts';
 import type { ShiftParts } from './parts.ts';
 import { snapshotOf } from './snapshots.ts';
 import type { PlanRow } from './tables.ts';
-import { wallClockOf } from './wall-clock.ts';
 
 async function finalizedGrid({ db }: ShiftParts, plan: PlanRow): Promise<ShiftPlan> {
   const { people, days } = await snapshotOf(db, plan);

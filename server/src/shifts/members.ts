@@ -1,9 +1,9 @@
-import { refuse, type Person, type PersonDay } from '@sitehand/core';
+import type { Person, PersonDay } from '@sitehand/core';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database.ts';
 import { alphabetical } from '../directory/name-order.ts';
 import { facilities, users } from '../directory/tables.ts';
-import { refused } from '../http/errors.ts';
+import { HttpError } from '../http/errors.ts';
 import type { PlanRow } from './tables.ts';
 
 export interface Member extends Person {
@@ -36,7 +36,7 @@ export async function lockMembers(tx: Queryable, plan: PlanRow): Promise<Member[
 
 export function memberNamed(members: Member[], userId: string): Member {
   const member = members.find(({ id }) => id === userId);
-  if (!member) throw refused(refuse(422, 'not_in_plan', 'This person is not in the unit'));
+  if (!member) throw new HttpError(422, 'not_in_plan', 'This person is not in the unit');
   return member;
 }
 

@@ -3,7 +3,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import type { Queryable } from '../db/database.ts';
 import { pageOf } from '../db/paging.ts';
-import { isManagedBy, managedUnitIds } from '../directory/managers.ts';
+import { isManagedBy, managesUnit } from '../directory/managers.ts';
 import { idTaken, notFound, orRefuse } from '../http/errors.ts';
 import type { Created } from '../http/handler.ts';
 import { lockMembers, type Member } from './members.ts';
@@ -39,7 +39,7 @@ export async function finalizedMonthsOf(db: Queryable, unitId: string): Promise<
 }
 
 async function requireManaged(db: Queryable, actor: Actor, unitId: string): Promise<void> {
-  if (!(await managedUnitIds(db, actor.id)).includes(unitId)) throw notFound('Unit');
+  if (!(await managesUnit(db, actor.id, unitId))) throw notFound('Unit');
 }
 
 export async function listPlans(

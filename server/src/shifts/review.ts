@@ -14,8 +14,9 @@ import {
 import { and, between, eq, sql } from 'drizzle-orm';
 import { attendanceRecords } from '../attendance/tables.ts';
 import type { Actor } from '../auth/actor.ts';
+import { isAnyOf } from '../db/bulk.ts';
 import type { Queryable } from '../db/database.ts';
-import { isAnyOf } from './bulk.ts';
+import { wallClockOf } from '../directory/wall-clock.ts';
 import {
   isInPlan,
   layLeaveOver,
@@ -28,7 +29,6 @@ import type { PersonLeave, ShiftParts } from './parts.ts';
 import { finalizedMonthsOf, type Draft } from './plans.ts';
 import { snapshotOf } from './snapshots.ts';
 import { shiftNotes, type PlanRow } from './tables.ts';
-import { wallClockOf } from './wall-clock.ts';
 
 /** How far matching reads into the months on either side. Nobody works a week on one clock-in. */
 const marginDays = 7;

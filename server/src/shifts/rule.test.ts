@@ -1,7 +1,7 @@
 import { addDays, mayTypeDay, reviewPerson, type PlanEntry } from '@sitehand/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { wallClockOf } from './wall-clock.ts';
+import { wallClockOf } from '../directory/wall-clock.ts';
 
 // Core's matching rule, on real zones over a change of the clocks.
 

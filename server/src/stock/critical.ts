@@ -1,11 +1,12 @@
 import type { Checked, Output } from '@sitehand/core';
 import { and, eq, isNotNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
+import { decimalText } from '../db/columns.ts';
 import type { Database } from '../db/database.ts';
 import { pageOf } from '../db/paging.ts';
 import { alphabetical } from '../directory/name-order.ts';
 import { products, warehouses } from '../directory/tables.ts';
-import { decimalText, productJson } from './columns.ts';
+import { productJson } from './columns.ts';
 import { isKeptBy } from './keepers.ts';
 import { stockBalances } from './tables.ts';
 

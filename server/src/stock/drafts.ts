@@ -4,7 +4,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
 import type { Transaction } from '../db/database.ts';
 import { products, warehouses } from '../directory/tables.ts';
-import { HttpError, idTaken } from '../http/errors.ts';
+import { HttpError, idTaken, invalidField } from '../http/errors.ts';
 import type { Created } from '../http/handler.ts';
 import type { Parts } from '../parts.ts';
 import { isKeptBy } from './keepers.ts';
@@ -29,9 +29,10 @@ async function addLines(
     .where(inArray(products.id, ids));
   const unknown = ids.findIndex((id) => !known.some((product) => product.id === id));
   if (unknown >= 0) {
-    throw new HttpError(422, 'invalid_field', `Line ${unknown + 1}: there is no such product`, {
-      field: `lines.${unknown}.productId`,
-    });
+    throw invalidField(
+      `lines.${unknown}.productId`,
+      `Line ${unknown + 1}: there is no such product`,
+    );
   }
   await tx
     .insert(slipLines)

@@ -6,12 +6,14 @@ import {
   type StockMovement,
 } from '@sitehand/core';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { decimalText } from '../db/columns.ts';
 import type { Database, Transaction } from '../db/database.ts';
+import { inOneSnapshot } from '../db/transactions.ts';
 import { alphabetical } from '../directory/name-order.ts';
 import { products, warehouses } from '../directory/tables.ts';
 import { notFound } from '../http/errors.ts';
 import type { Sendable } from '../http/handler.ts';
-import { decimalText, productJson } from './columns.ts';
+import { productJson } from './columns.ts';
 import { slips, stockBalances, stockMovements } from './tables.ts';
 
 const inWarehouse = { warehouseId: warehouses.id, warehouseName: warehouses.name };
@@ -49,21 +51,18 @@ function lastMovementsOf(tx: Transaction, productId: string): Promise<Sendable<S
 
 /** Read from one snapshot, so that the balances always agree with the movements under them. */
 export function stockOf(db: Database, productId: string): Promise<Sendable<Output<'getStock'>>> {
-  return db.transaction(
-    async (tx) => {
-      const [found] = await tx
-        .select({ product: productJson })
-        .from(products)
-        .where(eq(products.id, productId));
-      if (!found) throw notFound('Product');
-      return {
-        ...found,
-        balances: await balancesOf(tx, productId),
-        movements: await lastMovementsOf(tx, productId),
-      };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  return inOneSnapshot(db, async (tx) => {
+    const [found] = await tx
+      .select({ product: productJson })
+      .from(products)
+      .where(eq(products.id, productId));
+    if (!found) throw notFound('Product');
+    return {
+      ...found,
+      balances: await balancesOf(tx, productId),
+      movements: await lastMovementsOf(tx, productId),
+    };
+  });
 }
 
 export async function onHandOf(

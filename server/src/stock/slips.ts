@@ -8,12 +8,13 @@ import {
 } from '@sitehand/core';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.ts';
+import { decimalText } from '../db/columns.ts';
 import type { Queryable, Transaction } from '../db/database.ts';
 import { below, pageBySeq } from '../db/paging.ts';
-import { users, warehouses } from '../directory/tables.ts';
+import { personColumns, users, warehouses } from '../directory/tables.ts';
 import { HttpError, notFound } from '../http/errors.ts';
 import type { Sendable } from '../http/handler.ts';
-import { decimalText, productJson } from './columns.ts';
+import { productJson } from './columns.ts';
 import { isKeptBy } from './keepers.ts';
 import { slipLines, slips, stockMovements } from './tables.ts';
 
@@ -24,7 +25,7 @@ const { seq, ...slipColumns } = getTableColumns(slips);
 const summary = {
   ...slipColumns,
   warehouseName: warehouses.name,
-  updatedBy: { id: users.id, fullName: users.fullName },
+  updatedBy: personColumns,
 };
 
 // Read in the slip's own statement, so that the lines always belong to its revision.

@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { orderNotices, type NewOrder, type Notice, type Person } from '@sitehand/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { onlyRow, type Transaction } from '../db/database.ts';
-import { managedUnitIds, managersOf } from '../directory/managers.ts';
+import { takeTurn } from '../db/transactions.ts';
+import { managersOf, managesUnit } from '../directory/managers.ts';
+import { picked } from '../directory/picked.ts';
 import { HttpError, idTaken } from '../http/errors.ts';
 import type { Created } from '../http/handler.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Parts } from '../parts.ts';
-import { picked } from './picked.ts';
 import { readOrder, type OrderDetail } from './read.ts';
 import { searchable } from './search.ts';
 import { workOrderEvents, workOrders, type OrderRow } from './tables.ts';
 
-export type OrderDraft = NewOrder & { sourceRequestId?: string; requesterId?: string };
+type OrderDraft = NewOrder & { sourceRequestId?: string; requesterId?: string };
 
 /**
  * Makes an order in any unit, inside the caller's transaction, and leaves it to the caller to send
@@ -48,7 +49,7 @@ export async function insertOrder(
 
 /** Waits for a call with the same id that is still under way. */
 async function creatorOf(tx: Transaction, id: string): Promise<string | undefined> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+  await takeTurn(tx, id);
   const [created] = await tx
     .select({ by: workOrderEvents.actorId })
     .from(workOrderEvents)
@@ -65,7 +66,7 @@ export function createOrder(
     const creator = await creatorOf(tx, id);
     if (creator === actor.id) return { record: await readOrder(tx, actor.id, id), isNew: false };
     if (creator) throw idTaken();
-    if (!(await managedUnitIds(tx, actor.id)).includes(draft.unitId)) {
+    if (!(await managesUnit(tx, actor.id, draft.unitId))) {
       throw new HttpError(403, 'not_manager', 'Choose a unit that you manage', { field: 'unitId' });
     }
 

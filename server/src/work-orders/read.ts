@@ -3,7 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/database.ts';
 import { isManagedBy } from '../directory/managers.ts';
-import { categories, facilities, units, users } from '../directory/tables.ts';
+import { categories, facilities, personColumns, units, users } from '../directory/tables.ts';
 import { notFound } from '../http/errors.ts';
 import { mediaOf } from '../media/attach.ts';
 import { workOrderEvents, workOrders } from './tables.ts';
@@ -26,7 +26,7 @@ export const summaryColumns = {
   assigneeId: workOrders.assigneeId,
   category: categories,
   unit: { id: units.id, name: units.name },
-  assignee: { id: users.id, fullName: users.fullName },
+  assignee: personColumns,
   createdAt: workOrders.createdAt,
   updatedAt: workOrders.updatedAt,
 };
@@ -46,7 +46,7 @@ export function isOrderReadableBy(personId: string): SQL<boolean> {
 function eventsOf(db: Queryable, order: { id: string; version: number }): Promise<StoredEvent[]> {
   const { id, action, actorId, payload, at, workOrderId, version } = workOrderEvents;
   return db
-    .select({ id, action, actorId, actor: { id: users.id, fullName: users.fullName }, payload, at })
+    .select({ id, action, actorId, actor: personColumns, payload, at })
     .from(workOrderEvents)
     .innerJoin(users, eq(users.id, actorId))
     .where(eq(workOrderId, order.id))

@@ -3,6 +3,7 @@ import {
   judgeOrderStep,
   orderChanged,
   orderNotices,
+  preferNotices,
   type Category,
   type Notice,
   type OrderStep,
@@ -11,10 +12,11 @@ import {
 import { eq } from 'drizzle-orm';
 import { onlyRow, type Transaction } from '../db/database.ts';
 import { managersOf } from '../directory/managers.ts';
+import { picked } from '../directory/picked.ts';
 import { orRefuse, refused } from '../http/errors.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Parts } from '../parts.ts';
-import { picked, pickedAssignee } from './picked.ts';
+import { pickedAssignee } from './assignee.ts';
 import { readOrder, type OrderDetail } from './read.ts';
 import { workOrderEvents, workOrders, type OrderRow } from './tables.ts';
 
@@ -98,9 +100,9 @@ export function takeStep(
         supervisor: supervisor?.id,
         requester: order.requesterId,
       },
-    ).filter(({ userId }) => !handedIn.some((notice) => notice.userId === userId));
+    );
     const detail = await readOrder(tx, actor.id, order.id);
-    await notify(tx, [...handedIn, ...own], at);
+    await notify(tx, preferNotices(handedIn, own), at);
     return detail;
   });
 }

@@ -1,7 +1,7 @@
-import type { WallClock } from '@sitehand/core';
+import { minuteMs, type WallClock } from '@sitehand/core';
 import { Temporal } from 'temporal-polyfill';
 
-const quarterHourMs = 15 * 60_000;
+const quarterHourMs = 15 * minuteMs;
 const maxRemembered = 20_000;
 
 /** A large review asks for the same few conversions tens of thousands of times. */
