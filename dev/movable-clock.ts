@@ -1,6 +1,6 @@
 import type { Clock } from '../server/src/parts.ts';
 
-export interface MovableClock extends Clock {
+interface MovableClock extends Clock {
   set: (to: Date | string) => void;
   advance: (ms: number) => void;
 }

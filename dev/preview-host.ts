@@ -12,7 +12,7 @@ import {
 } from 'vite';
 import { answerPath } from './operator/answers.ts';
 
-export interface Preview {
+interface Preview {
   url: string;
   close: () => Promise<void>;
 }

@@ -16,7 +16,7 @@ interface Order extends Subscriber {
   takenAt: number;
 }
 
-export interface OperatorOptions {
+interface OperatorOptions {
   clock: Clock;
   /** Where its root certificate is written. */
   folder: string;

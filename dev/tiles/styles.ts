@@ -1,7 +1,7 @@
 import type { GroundPalette } from '../../app/src/themes/map-palette.ts';
 
 export type Kind = 'point' | 'line' | 'area';
-export type Tags = Record<string, unknown>;
+type Tags = Record<string, unknown>;
 
 export interface Style {
   layer: keyof GroundPalette;

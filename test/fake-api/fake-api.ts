@@ -33,8 +33,6 @@ const stockErrors = {
 
 const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
-
 /** The API in memory, for screen tests. It is thin: what the server decides is tested on the server. */
 export function createFakeApi() {
   const directory = fakeDirectory();

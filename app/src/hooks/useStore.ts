@@ -15,6 +15,14 @@ export function useMe(): Me {
   return me;
 }
 
+export function useManagesAnyUnit(): boolean {
+  return useMe().managedUnits.length > 0;
+}
+
+export function useManagesUnit(unitId: string | undefined): boolean {
+  return useMe().managedUnits.some(({ id }) => id === unitId);
+}
+
 export function useSignedIn(): boolean {
   return useStoreValue((state) => state.session.status === 'active');
 }

@@ -3,9 +3,10 @@ import { useRef, useState } from 'react';
 import { callApi } from '../redux/call-api';
 import { refreshAfterWrite } from '../redux/reads';
 import type { Answer, ApiFailure } from '../services/api';
+import { failureToShow } from '../utils/failures';
 import { useStoreDispatch } from './useStore';
 
-export interface Write<Name extends RouteName> {
+interface Write<Name extends RouteName> {
   /** A second call while one is under way joins it, so a double tap sends once. */
   send: (input: Input<Name>) => Promise<Answer<Output<Name>>>;
   busy: boolean;
@@ -28,8 +29,7 @@ export function useWrite<Name extends RouteName>(name: Name): Write<Name> {
     if (answer.error?.code !== 'offline') dispatch(refreshAfterWrite());
     underWay.current = undefined;
     setBusy(false);
-    // After a 401 the sign-in screen speaks, and the form waits behind it as it was.
-    setError(answer.error?.status === 401 ? undefined : answer.error);
+    setError(failureToShow(answer.error));
     return answer;
   }
 

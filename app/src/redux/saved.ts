@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { personLeft } from './session';
 
-export interface SavedRead {
+interface SavedRead {
   data: unknown;
   savedAt: number;
 }

@@ -1,4 +1,4 @@
-import type { UtcOffset } from '@sitehand/core';
+import { minuteMs, type UtcOffset } from '@sitehand/core';
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { i18next } from '../i18n';
@@ -22,6 +22,8 @@ export interface FacilityTime {
   dayAndTime: (at: Instant) => string;
   /** The time for today, otherwise the day. */
   brief: (at: Instant) => string;
+  /** The time, after its day unless that is today. */
+  stamp: (at: Instant) => string;
   daysAgo: (at: Instant) => number;
 }
 
@@ -30,9 +32,14 @@ export function calendarDay(date: string): Dayjs {
   return dayjs.utc(date);
 }
 
+/** The start of the minute that a clock shows, so that a gap agrees with the times beside it. */
+export function minuteOf(at: Instant): number {
+  return new Date(at).setUTCSeconds(0, 0);
+}
+
 /** "2 h 28 min", "8 h" or "5 min" */
 export function formatDuration(ms: number): string {
-  const all = Math.max(0, Math.floor(ms / 60_000));
+  const all = Math.max(0, Math.floor(ms / minuteMs));
   const [hours, minutes] = [Math.floor(all / 60), all % 60];
   if (!hours) return i18next.t('time.minutes', { minutes });
   return i18next.t(minutes ? 'time.hoursAndMinutes' : 'time.hours', { hours, minutes });
@@ -45,7 +52,7 @@ export function facilityTime(offsets: UtcOffset[], now: () => number): FacilityT
   function local(at: Instant = now()): Dayjs {
     const ms = new Date(at).getTime();
     const offset = newestFirst.find(({ from }) => from <= ms) ?? offsets[0];
-    return dayjs.utc(ms + (offset?.minutes ?? 0) * 60_000);
+    return dayjs.utc(ms + (offset?.minutes ?? 0) * minuteMs);
   }
   const time = (at: Instant): string => local(at).format('HH:mm');
   const daysAgo = (at: Instant): number =>
@@ -58,13 +65,17 @@ export function facilityTime(offsets: UtcOffset[], now: () => number): FacilityT
     return local(at).format(local(at).year() === local().year() ? 'D MMM' : 'D MMM YYYY');
   }
 
+  const dayAndTime = (at: Instant): string =>
+    i18next.t('time.dayAndTime', { day: day(at), time: time(at) });
+
   return {
     local,
     time,
     day,
     daysAgo,
+    dayAndTime,
     date: (at) => local(at).format('YYYY-MM-DD'),
-    dayAndTime: (at) => i18next.t('time.dayAndTime', { day: day(at), time: time(at) }),
     brief: (at) => (daysAgo(at) === 0 ? time(at) : day(at)),
+    stamp: (at) => (daysAgo(at) === 0 ? time(at) : dayAndTime(at)),
   };
 }

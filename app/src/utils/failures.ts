@@ -20,3 +20,8 @@ export function mayHaveLanded({ code, status }: ApiFailure): boolean {
 export function isOutOfReach({ status }: ApiFailure): boolean {
   return status === 403 || status === 404;
 }
+
+/** After a 401 the sign-in screen speaks, and the form waits behind it as it was. */
+export function failureToShow(failure: ApiFailure | undefined): ApiFailure | undefined {
+  return failure?.status === 401 ? undefined : failure;
+}

@@ -46,12 +46,15 @@ export function datesIn({ first, last }: DateRange): string[] {
   return Array.from({ length }, (_, index) => addDays(first, index));
 }
 
+export function mondayOf(date: string): string {
+  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+}
+
 /** The weeks that a month touches, each from Monday to Sunday. */
 export function weeksOfMonth(month: string): string[][] {
   const { first, last } = rangeOfMonth(month);
   const weeks = [];
-  let monday = addDays(first, -((new Date(first).getUTCDay() + 6) % 7));
-  for (; monday <= last; monday = addDays(monday, 7)) {
+  for (let monday = mondayOf(first); monday <= last; monday = addDays(monday, 7)) {
     weeks.push(datesIn({ first: monday, last: addDays(monday, 6) }));
   }
   return weeks;

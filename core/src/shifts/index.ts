@@ -2,6 +2,7 @@ export {
   addDays,
   addMonths,
   datesIn,
+  mondayOf,
   monthOf,
   rangeOfMonth,
   weeksOfMonth,

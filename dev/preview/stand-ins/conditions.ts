@@ -15,7 +15,7 @@ export interface Conditions {
   tapped?: AlertLink;
 }
 
-export const usualConditions: Conditions = {
+const usualConditions: Conditions = {
   place: 'on_site',
   network: 'facility_wifi',
   access: 'granted',

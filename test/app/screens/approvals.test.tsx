@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, pass, press, settle, testPhone, type } from '../support/launch';
-
-const shows = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+import { button, pass, press, settle, shows, testPhone, type } from '../support/launch';
 
 async function onDocument(changes = {}) {
   const phone = testPhone();

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { tapOf } from '../../support/taps';
-import { button, pass, press, settle, testPhone } from '../support/launch';
+import { button, pass, press, settle, shows, testPhone } from '../support/launch';
 
 async function openAttendance(conditions = {}, arrange = (phone) => phone) {
   const phone = testPhone(conditions);
@@ -13,8 +13,6 @@ async function openAttendance(conditions = {}, arrange = (phone) => phone) {
     types: () => phone.fake.attendance.records.map(({ type }) => type),
   };
 }
-
-const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 test('each refusal says what to do and sends nothing; A5: without the simulator the next tap is verified', async () => {
   const phone = await openAttendance();

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fakePerson } from '../../fake-api/directory';
-import { button, pass, press, settle, testPhone, type } from '../support/launch';
+import { button, pass, press, settle, shows, testPhone, type } from '../support/launch';
 
-const shows = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 const draftCard = () => screen.queryByRole('button', { name: /Draft, Saved on this phone/ });
 
 async function addPhoto() {

@@ -2,12 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { newId } from '../../fake-api/directory';
 import { cell } from '../../support/shifts';
-import { button, press, testPhone, type } from '../support/launch';
+import { button, press, shows, testPhone, type } from '../support/launch';
 
 // Today is Tuesday 12 January 2027, at a facility three hours ahead of UTC.
 
 const worker = { id: newId(), fullName: 'Bo Lind' };
-const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const recordsOf = ({ id: userId }, ...times) =>
   times.map((time, turn) => ({
     userId,

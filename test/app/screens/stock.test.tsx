@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { newId } from '../../fake-api/directory';
-import { pass, press, settle, testPhone, type } from '../support/launch';
+import { pass, press, settle, shows, testPhone, type } from '../support/launch';
 
 const oil = { id: newId(), code: 'LB-1', name: 'Gear oil', unit: 'L', criticalLevel: '10' };
 const colleague = { id: newId(), fullName: 'Noor Aydin' };
 const quantity = 'Quantity, line 1, Gear oil';
-
-const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 async function post() {
   await press('Post slip');

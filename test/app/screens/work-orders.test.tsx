@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fakePerson, newId } from '../../fake-api/directory';
-import { button, pass, press, settle, testPhone, type } from '../support/launch';
+import { button, pass, press, settle, shows, testPhone, type } from '../support/launch';
 
 const kim = fakePerson({ fullName: 'Kim Sato' });
 const robin = fakePerson({ fullName: 'Robin Hale' });
@@ -23,7 +23,6 @@ function phoneOf(role: 'staff' | 'supervisor') {
   return { ...phone, ...workOrders, openList };
 }
 
-const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const offered = () =>
   ['Assign', 'Direct to unit', 'Start', 'Close'].filter((name) => screen.queryByLabelText(name));
 const listed = () =>

@@ -18,6 +18,8 @@ export const settle = async () => {
   await pass();
 };
 
+export const shows = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+
 export const button = (name: string | RegExp) => screen.getByRole('button', { name });
 
 export async function press(name: string | RegExp, role = 'button') {

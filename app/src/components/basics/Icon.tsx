@@ -26,9 +26,13 @@ export function Icon({
   );
 }
 
-interface IconDiscProps {
+/** How a kind or status is drawn. */
+export interface Look {
   glyph: Glyph;
   tone: Tone;
+}
+
+interface IconDiscProps extends Look {
   size?: number;
 }
 

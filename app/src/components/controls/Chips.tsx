@@ -1,3 +1,4 @@
+import type { Named } from '@sitehand/core';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { radius, size, space, themedStyles } from '../../themes';
@@ -7,6 +8,10 @@ import { Tappable } from './Tappable';
 export interface Choice<Value> {
   value: Value;
   label: string;
+}
+
+export function choicesOf(from: readonly Named[]): Choice<string>[] {
+  return from.map(({ id, name }) => ({ value: id, label: name }));
 }
 
 export interface ChoiceProps<Value> {

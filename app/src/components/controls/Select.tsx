@@ -9,6 +9,7 @@ import { Icon, type Glyph } from '../basics/Icon';
 import { flexible } from '../basics/Layout';
 import { Typography } from '../basics/Typography';
 import { PickerSheet, type PickerProps } from '../sheets/PickerSheet';
+import { choicesOf } from './Chips';
 import { useFieldStyles } from './field-styles';
 import { Labelled } from './FormField';
 import { Tappable } from './Tappable';
@@ -54,7 +55,7 @@ export function FieldButton({
 }
 
 /** A filter or scope above a list, which opens a sheet. */
-export function PillButton({
+function PillButton({
   label,
   text,
   placeholder = label,
@@ -124,7 +125,7 @@ export function namedField(
     ...field,
     onChange: onChangeText,
     placeholder: i18next.t('kit:choose'),
-    choices: from.map(({ id, name }) => ({ value: id, label: name })),
+    choices: choicesOf(from),
   };
 }
 

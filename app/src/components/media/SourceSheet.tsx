@@ -3,11 +3,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import Video from 'lucide-react-native/icons/video';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from '../basics/Card';
+import { Divided } from '../basics/Card';
 import { IconDisc } from '../basics/Icon';
-import { Column } from '../basics/Layout';
 import { ListRow } from '../basics/ListRow';
 import { Sheet } from '../sheets/Sheet';
 import type { MediaPicker } from './useMediaPicker';
@@ -39,25 +38,23 @@ export function SourceSheet({
       onClose={() => picker.setChoosing(false)}
       title={t('tray.addLabel')}
     >
-      <Column>
-        {sources.map(({ from, kind, glyph }, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <ListRow
-              title={t(`sources.${from}.${kind}`)}
-              subtitle={hints[kind]}
-              leading={
-                <IconDisc
-                  glyph={glyph}
-                  tone={kind === 'video' && photos > 0 ? 'neutral' : 'good'}
-                  size={40}
-                />
-              }
-              onPress={() => void picker.pick(from, kind)}
-            />
-          </Fragment>
+      <Divided>
+        {sources.map(({ from, kind, glyph }) => (
+          <ListRow
+            key={from + kind}
+            title={t(`sources.${from}.${kind}`)}
+            subtitle={hints[kind]}
+            leading={
+              <IconDisc
+                glyph={glyph}
+                tone={kind === 'video' && photos > 0 ? 'neutral' : 'good'}
+                size={40}
+              />
+            }
+            onPress={() => void picker.pick(from, kind)}
+          />
         ))}
-      </Column>
+      </Divided>
     </Sheet>
   );
 }

@@ -6,9 +6,9 @@ import { useServices } from '../../services';
 import type { Viewable } from './viewable';
 
 /** `thumbnail` and `poster` are cropped stills, small and large. `whole` is for the viewer. */
-export type Rendition = 'thumbnail' | 'poster' | 'whole';
+type Rendition = 'thumbnail' | 'poster' | 'whole';
 
-export interface MediaView {
+interface MediaView {
   element: ReactElement | null;
   status: 'loading' | 'shown' | 'failed';
   offline: boolean;

@@ -4,7 +4,7 @@ export interface Size {
 }
 
 /** How a photo is enlarged, and how far its centre lies from the frame's. */
-export type Zoom = Record<'scale' | 'x' | 'y', number>;
+type Zoom = Record<'scale' | 'x' | 'y', number>;
 
 export const noZoom: Zoom = { scale: 1, x: 0, y: 0 };
 const maxScale = 5;

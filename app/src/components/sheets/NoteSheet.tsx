@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useForm } from '../../hooks';
 import type { Answer } from '../../services/api';
+import { failureToShow } from '../../utils/failures';
 import { Button, type ButtonProps } from '../controls/Button';
 import { FormField } from '../controls/FormField';
 import { Callout } from '../feedback/Callout';
@@ -37,7 +38,7 @@ export function NoteSheet({
     async onSubmit({ note }, { resetForm }) {
       setRefusal(undefined);
       const { error } = await onSend(note);
-      if (error) return setRefusal(error.status === 401 ? undefined : error.message);
+      if (error) return setRefusal(failureToShow(error)?.message);
       resetForm();
       sheet.onClose();
     },

@@ -25,7 +25,7 @@ export interface PickerProps<Value> {
 export const searchFromCount = 9;
 
 /** A list to pick one from, with search once it is long. For a Sheet marked `list`. */
-export function PickerList<Value extends string>({
+function PickerList<Value extends string>({
   choices,
   value,
   onChange,

@@ -14,6 +14,7 @@ import {
   Button,
   Callout,
   Column,
+  Footnote,
   IconDisc,
   ListRow,
   RowCard,
@@ -83,14 +84,6 @@ function Subject({ document, attempt }: SignSheetProps): ReactElement {
   );
 }
 
-function Footnote({ text }: { text: string }): ReactElement {
-  return (
-    <Typography variant="label" color="soft" align="center" style={styles.inset}>
-      {text}
-    </Typography>
-  );
-}
-
 function Waiting(props: SignSheetProps): ReactElement {
   const { t } = useTranslation('approvals');
   const [offline, inForeground] = [useStoreValue(selectOffline), useInForeground()];
@@ -113,7 +106,7 @@ function Waiting(props: SignSheetProps): ReactElement {
           message={t('sign.offlineMessage')}
         />
       ) : (
-        <Footnote text={t('sign.ifLate')} />
+        <Footnote text={t('sign.ifLate')} style={styles.inset} />
       )}
       <Button variant="outline" label={t('sign.hide')} onPress={onClose} />
     </>
@@ -141,7 +134,7 @@ function Result(props: SignSheetProps & { result: SignatureResult }): ReactEleme
         <Headline title={t(`sign.titles.${result}`)} message={messages[result]} />
       </Column>
       <Subject {...props} />
-      {again && <Footnote text={t('sign.stillPending')} />}
+      {again && <Footnote text={t('sign.stillPending')} style={styles.inset} />}
       <Column gap="sm">
         {again && <Button label={t('sign.again')} glyph={Signature} busy={busy} onPress={again} />}
         <Button

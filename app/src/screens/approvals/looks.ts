@@ -8,14 +8,8 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import type { Badge, Glyph } from '../../components';
+import type { Badge, Look } from '../../components';
 import { i18next } from '../../i18n';
-import type { Tone } from '../../themes';
-
-interface Look {
-  glyph: Glyph;
-  tone: Tone;
-}
 
 export const kindLooks: Record<DocumentKind, Look> = {
   document: { glyph: FileText, tone: 'info' },

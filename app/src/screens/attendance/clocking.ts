@@ -26,7 +26,7 @@ function phoneRefusal(
     kind: 'refused',
     code,
     watched: code === 'offline' || code === 'no_access',
-    message: i18next.t(`refusals.${code}`, { ns: 'attendance' }),
+    message: i18next.t(`attendance:refusals.${code}`),
   };
 }
 
@@ -44,7 +44,7 @@ export function judgeSurroundings(
   return {
     ...ruling,
     code: 'wifi_unreadable',
-    message: i18next.t('refusals.wifi_unreadable', { ns: 'attendance' }),
+    message: i18next.t('attendance:refusals.wifi_unreadable'),
   };
 }
 

@@ -1,11 +1,11 @@
-import type { CurrentShift } from '@sitehand/core';
+import { hourMs, type CurrentShift } from '@sitehand/core';
 import { i18next } from '../../i18n';
-import { formatDuration } from '../../utils/facility-time';
+import { formatDuration, minuteOf } from '../../utils/facility-time';
 
 const t = i18next.getFixedT(null, 'attendance', 'shift');
 
 /** Further from a shift than this, an arrival is not for that shift. */
-export const beforeShiftMs = 3 * 60 * 60 * 1000;
+export const beforeShiftMs = 3 * hourMs;
 
 /** "Shift 08:00–16:00", "Day off" or "On leave" */
 export function shiftLine({ kind, start, end }: CurrentShift): string {
@@ -15,8 +15,7 @@ export function shiftLine({ kind, start, end }: CurrentShift): string {
 /** How an arrival stands to the shift, or nothing where it is on the minute or for no shift. */
 export function arrivalLine(at: string, shift: CurrentShift | null): string | undefined {
   if (!shift?.startsAt || !shift.endsAt || at >= shift.endsAt) return undefined;
-  // From the minute that the record shows, so that the two agree.
-  const earlyMs = Date.parse(shift.startsAt) - new Date(at).setUTCSeconds(0, 0);
+  const earlyMs = Date.parse(shift.startsAt) - minuteOf(at);
   if (earlyMs === 0 || earlyMs > beforeShiftMs) return undefined;
   return t(earlyMs > 0 ? 'early' : 'late', { gap: formatDuration(Math.abs(earlyMs)) });
 }

@@ -1,10 +1,10 @@
 import { judgePosition, type Fence } from '@sitehand/core';
 import type { Fix, PositionService } from '../../services/position';
 
-export const fixDeadlineMs = 15_000;
+const fixDeadlineMs = 15_000;
 
 /** A fix as it stands now: its age goes on counting from its arrival. */
-export type HeldFix = () => Fix;
+type HeldFix = () => Fix;
 
 /**
  * Takes a new fix. It ends as soon as one settles the matter, and otherwise at the deadline with

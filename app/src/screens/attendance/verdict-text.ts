@@ -1,4 +1,4 @@
-import type { AttendanceRecord, Facility } from '@sitehand/core';
+import { hourMs, type AttendanceRecord, type Facility } from '@sitehand/core';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -27,7 +27,7 @@ export interface VerdictText {
 const t = i18next.getFixedT(null, 'attendance');
 
 // A clock-out after so long is usually yesterday's forgotten one, made on arriving for work.
-const longStayMs = 12 * 60 * 60 * 1000;
+const longStayMs = 12 * hourMs;
 
 /** The refusals that there is advice for. */
 const glyphs = {

@@ -8,6 +8,7 @@ import {
   Button,
   Callout,
   Column,
+  Footnote,
   FormField,
   Logo,
   Page,
@@ -106,9 +107,7 @@ export function SignInScreen(): ReactElement {
           )}
           <Button label={t('signIn.submit')} busy={form.isSubmitting} onPress={form.submit} />
         </Column>
-        <Typography variant="label" color="soft" align="center">
-          {t('signIn.footer')}
-        </Typography>
+        <Footnote text={t('signIn.footer')} />
       </PageScroll>
     </Page>
   );

@@ -10,7 +10,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid, Section, ToolTile } from '../../components';
-import { useCramped, useLargeText, useMe, useRead } from '../../hooks';
+import { useCramped, useLargeText, useManagesAnyUnit, useMe, useRead } from '../../hooks';
 
 /** A tile for each module that the person's roles open. */
 export function Tools(): ReactElement {
@@ -20,7 +20,7 @@ export function Tools(): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
   const { data: home } = useRead('getHome', {});
-  const isManager = me.managedUnits.length > 0;
+  const isManager = useManagesAnyUnit();
   return (
     <Section title={t('tools.title')} aside={me.unit.name}>
       <Grid columns={largeText || wide ? 2 : 4}>

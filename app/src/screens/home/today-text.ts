@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { Badge } from '../../components';
 import { i18next } from '../../i18n';
-import { formatDuration, type FacilityTime } from '../../utils/facility-time';
+import { formatDuration, minuteOf, type FacilityTime } from '../../utils/facility-time';
 import { beforeShiftMs, shiftLine } from '../attendance/shift-text';
 import { inSince } from '../attendance/verdict-text';
 
@@ -19,7 +19,7 @@ const t = i18next.getFixedT(null, 'home', 'today');
 
 function countdown(shift: CurrentShift | null, now: number): Badge | undefined {
   if (!shift?.startsAt || !shift.endsAt || now >= Date.parse(shift.endsAt)) return undefined;
-  const untilMs = Date.parse(shift.startsAt) - new Date(now).setUTCSeconds(0, 0);
+  const untilMs = Date.parse(shift.startsAt) - minuteOf(now);
   if (untilMs > beforeShiftMs) return undefined;
   return untilMs > 0
     ? { glyph: Clock, tone: 'warn', label: t('startsIn', { gap: formatDuration(untilMs) }) }

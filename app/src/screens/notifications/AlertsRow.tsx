@@ -14,15 +14,14 @@ import {
   Sheet,
   StatusBadge,
   Typography,
-  type Glyph,
+  type Look,
 } from '../../components';
 import { useStoreValue } from '../../hooks';
 import { selectOffline } from '../../redux/connection';
 import type { AlertReach } from '../../services/system-alerts';
-import type { Tone } from '../../themes';
 import { useAlertReach } from './useAlertReach';
 
-const looks: Record<AlertReach | 'offline', { glyph: Glyph; tone: Tone; mendable?: true }> = {
+const looks: Record<AlertReach | 'offline', Look & { mendable?: true }> = {
   always: { glyph: Check, tone: 'good' },
   maker_decides: { glyph: Check, tone: 'good', mendable: true },
   battery_saving: { glyph: BatteryLow, tone: 'warn', mendable: true },

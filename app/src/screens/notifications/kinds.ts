@@ -3,10 +3,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { Glyph } from '../../components';
-import type { Tone } from '../../themes';
+import type { Look } from '../../components';
 
-export const kindLooks: Record<Notice['kind'], { glyph: Glyph; tone: Tone }> = {
+export const kindLooks: Record<Notice['kind'], Look> = {
   task: { glyph: Wrench, tone: 'info' },
   request: { glyph: Inbox, tone: 'warn' },
   stock: { glyph: TriangleAlert, tone: 'bad' },

@@ -1,6 +1,7 @@
 import type { NotificationRecord, Output } from '@sitehand/core';
 import { useState } from 'react';
 import { usePagedRead, useStoreDispatch, type Read } from '../../hooks';
+import { failureToShow } from '../../utils/failures';
 import { markRead } from './mark-read';
 import { useOpenAlert } from './useOpenAlert';
 
@@ -23,7 +24,7 @@ export function useNotifications(): Notifications {
     setMarkError(undefined);
     // Only up to the newest on screen: one that is arriving just now has not been seen.
     const error = await dispatch(markRead({ upToSeq: read.data?.items[0]?.seq ?? 0 }));
-    if (error?.status !== 401) setMarkError(error?.message);
+    setMarkError(failureToShow(error)?.message);
   }
 
   return {

@@ -14,12 +14,12 @@ import {
   Page,
   PageHeader,
   PageScroll,
+  PinnedCallout,
   Select,
   Typography,
 } from '../../components';
 import { useForm, useRead, useWrite } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { PinnedCallout } from './PinnedCallout';
 
 interface ConversionFormProps {
   request: RequestDetail;

@@ -10,13 +10,13 @@ import {
   Page,
   PageHeader,
   PageScroll,
+  PinnedCallout,
   StatusBadge,
   TextButton,
   type ButtonProps,
 } from '../../components';
 import { useCramped } from '../../hooks';
 import { mayHaveLanded } from '../../utils/failures';
-import { PinnedCallout } from './PinnedCallout';
 import type { DraftForm } from './useDraftForm';
 
 interface DraftPageProps {

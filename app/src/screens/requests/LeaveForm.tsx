@@ -4,15 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Callout,
-  flexible,
   FormField,
-  Icon,
   Labelled,
-  Row,
+  Remark,
   RowCard,
   Skeleton,
   TextButton,
-  Typography,
 } from '../../components';
 import { useRead } from '../../hooks';
 import { ApproverRow } from './ApproverRow';
@@ -84,14 +81,7 @@ export function LeaveForm({ draft }: { draft: DraftForm }): ReactElement {
           missing
         )}
       </Labelled>
-      {approver && (
-        <Row>
-          <Icon glyph={Bell} size={16} color="soft" />
-          <Typography variant="label" color="soft" style={flexible.grow}>
-            {t('leave.alertHint', { name: approver.fullName })}
-          </Typography>
-        </Row>
-      )}
+      {approver && <Remark glyph={Bell} text={t('leave.alertHint', { name: approver.fullName })} />}
     </DraftPage>
   );
 }

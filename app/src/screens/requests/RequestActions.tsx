@@ -4,8 +4,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, NoteSheet, type ButtonProps } from '../../components';
-import { PinnedCallout } from './PinnedCallout';
+import { ActionBar, Button, NoteSheet, PinnedCallout, type ButtonProps } from '../../components';
 import type { RequestControls } from './useRequest';
 
 interface RequestActionsProps {

@@ -52,7 +52,7 @@ export function RequestProgress({ request, live }: RequestProgressProps): ReactE
       key: id,
       title: isNews && note ? note : t(`progress.taken.${status}`),
       detail: quoted ? t('progress.quote', { name, note }) : name,
-      when: clock.daysAgo(at) === 0 ? clock.time(at) : clock.dayAndTime(at),
+      when: clock.stamp(at),
       ...(isLatest
         ? { glyph, tone: status === 'rejected' ? 'bad' : 'accent' }
         : { glyph: Check, tone: 'good' }),

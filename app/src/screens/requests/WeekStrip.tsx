@@ -1,4 +1,4 @@
-import { leaveDayCount, type LeaveDates } from '@sitehand/core';
+import { leaveDayCount, mondayOf, type LeaveDates } from '@sitehand/core';
 import type { Dayjs } from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,7 @@ export function WeekStrip(dates: LeaveDates): ReactElement {
   const { t } = useTranslation('requests');
   const styles = useStyles();
   const [start, end] = [calendarDay(dates.leaveStart), calendarDay(dates.leaveEnd)];
-  const firstMonday = start.subtract((start.day() + 6) % 7, 'day');
+  const firstMonday = calendarDay(mondayOf(dates.leaveStart));
   const weekCount = end.diff(firstMonday, 'week') + 1;
   const week = (index: number): ReactElement => (
     <Week key={index} monday={firstMonday.add(index, 'week')} start={start} end={end} />

@@ -8,11 +8,11 @@ import {
 import Hammer from 'lucide-react-native/icons/hammer';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import type { Badge, Glyph } from '../../components';
+import type { Badge, Look } from '../../components';
 import { i18next } from '../../i18n';
 import type { Tone } from '../../themes';
 
-export const typeLooks: Record<RequestType, { glyph: Glyph; tone: Tone }> = {
+export const typeLooks: Record<RequestType, Look> = {
   maintenance: { glyph: Hammer, tone: 'warn' },
   support: { glyph: LifeBuoy, tone: 'info' },
   leave: { glyph: TreePalm, tone: 'away' },

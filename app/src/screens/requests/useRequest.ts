@@ -4,7 +4,15 @@ import {
   type RequestAction,
   type RequestDetail,
 } from '@sitehand/core';
-import { useMe, useOnScreen, useRead, useStoreValue, useWrite, type Read } from '../../hooks';
+import {
+  useManagesUnit,
+  useMe,
+  useOnScreen,
+  useRead,
+  useStoreValue,
+  useWrite,
+  type Read,
+} from '../../hooks';
 import { selectOffline } from '../../redux/connection';
 import type { Answer } from '../../services/api';
 
@@ -33,7 +41,7 @@ export function useRequest(id: string): RequestControls {
   const reject = useWrite('rejectRequest');
 
   const request = read.data;
-  const manages = me.managedUnits.some((unit) => unit.id === request?.unitId);
+  const manages = useManagesUnit(request?.unitId);
   const actions = request ? openRequestActions(request, { id: me.id, manages }) : [];
   const tooLate = [review.error, reject.error].find((error) => error?.status === 409);
 

@@ -10,7 +10,7 @@ import {
 import { radius, size, space, tones, usePalette, type ColorName } from '../../themes';
 import { toneOf } from './day-text';
 
-export interface CellLook {
+interface CellLook {
   text: ColorName;
   fill: ColorName;
   border?: ColorName;

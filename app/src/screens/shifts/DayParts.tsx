@@ -3,15 +3,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  flexible,
-  Icon,
-  Row,
-  StatusBadge,
-  Typography,
-  type Badge,
-  type Glyph,
-} from '../../components';
+import { flexible, Remark, Row, StatusBadge, Typography, type Badge } from '../../components';
 import { useLargeText } from '../../hooks';
 import { space } from '../../themes';
 import { badgeLooks, transferText, workedText } from './day-text';
@@ -63,25 +55,6 @@ export function Facts({ facts, variant }: FactsProps): ReactElement {
         </View>
       ))}
     </View>
-  );
-}
-
-export function Remark({
-  glyph,
-  text,
-  lines,
-}: {
-  glyph: Glyph;
-  text: string;
-  lines?: number;
-}): ReactElement {
-  return (
-    <Row>
-      <Icon glyph={glyph} size={16} color="soft" />
-      <Typography variant="label" color="soft" numberOfLines={lines} style={flexible.grow}>
-        {text}
-      </Typography>
-    </Row>
   );
 }
 

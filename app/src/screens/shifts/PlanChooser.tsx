@@ -2,10 +2,9 @@ import type { PlanHead } from '@sitehand/core';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Grid, Select, StatusBadge } from '../../components';
-import { useFacilityTime, useLargeText, useMe } from '../../hooks';
+import { Callout, choicesOf, Grid, Select, StatusBadge } from '../../components';
+import { useCramped, useFacilityTime, useLargeText, useMe } from '../../hooks';
 import { calendarDay } from '../../utils/facility-time';
-import { useCramped } from './useCramped';
 import type { PlanChoice } from './usePlanChoice';
 
 export function PlanChooser({ unit, month, months, planOf, choose }: PlanChoice): ReactElement {
@@ -16,7 +15,7 @@ export function PlanChooser({ unit, month, months, planOf, choose }: PlanChoice)
       <Select
         variant="pill"
         label={t('unit')}
-        choices={useMe().managedUnits.map(({ id, name }) => ({ value: id, label: name }))}
+        choices={choicesOf(useMe().managedUnits)}
         value={unit.id}
         onChange={(unitId) => unitId !== unit.id && choose({ unitId, month })}
       />

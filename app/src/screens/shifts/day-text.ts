@@ -16,7 +16,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { Badge } from '../../components';
 import { i18next } from '../../i18n';
 import type { Tone } from '../../themes';
-import { calendarDay, formatDuration } from '../../utils/facility-time';
+import { calendarDay, formatDuration, minuteOf } from '../../utils/facility-time';
 
 const t = i18next.getFixedT(null, 'shifts');
 
@@ -51,7 +51,6 @@ export function totalText(days: readonly (PlanDay | undefined)[]): string {
 
 /** Counted between whole minutes, so that it agrees with the two times that are shown. */
 export function durationText(from: string, to: string): string {
-  const minuteOf = (at: string): number => new Date(at).setUTCSeconds(0, 0);
   return formatDuration(minuteOf(to) - minuteOf(from));
 }
 

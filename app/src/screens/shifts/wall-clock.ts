@@ -1,7 +1,5 @@
-import type { WallClock } from '@sitehand/core';
+import { dayMs, type WallClock } from '@sitehand/core';
 import type { FacilityTime } from '../../utils/facility-time';
-
-const dayMs = 24 * 60 * 60 * 1000;
 
 /** For hours and overlaps of cells that are not saved yet. What is saved, the server works out. */
 export function wallClockFrom(clock: FacilityTime): WallClock {

@@ -2,11 +2,10 @@ import type { SlipStatus, SlipType } from '@sitehand/core';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { Badge, Glyph } from '../../components';
+import type { Badge, Look } from '../../components';
 import { i18next } from '../../i18n';
-import type { Tone } from '../../themes';
 
-export const slipLooks: Record<SlipType, { glyph: Glyph; tone: Tone }> = {
+export const slipLooks: Record<SlipType, Look> = {
   receipt: { glyph: ArrowDownToLine, tone: 'good' },
   delivery: { glyph: ArrowUpFromLine, tone: 'info' },
   return: { glyph: Undo2, tone: 'away' },

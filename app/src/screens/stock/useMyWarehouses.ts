@@ -1,4 +1,4 @@
-import type { Choice } from '../../components';
+import { choicesOf, type Choice } from '../../components';
 import { useMe, useRead, type Read } from '../../hooks';
 
 /** The warehouses that this person keeps: those of their facility. */
@@ -6,5 +6,5 @@ export function useMyWarehouses(): { read: Read<unknown>; choices: Choice<string
   const { facility } = useMe();
   const read = useRead('listWarehouses', {});
   const mine = read.data?.items.filter(({ facilityId }) => facilityId === facility.id) ?? [];
-  return { read, choices: mine.map(({ id, name }) => ({ value: id, label: name })) };
+  return { read, choices: choicesOf(mine) };
 }

@@ -4,14 +4,14 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SummaryCard } from '../../components';
-import { useFacilityTime, useMe } from '../../hooks';
+import { useFacilityTime, useManagesAnyUnit } from '../../hooks';
 import { orderBadge, orderPlace } from './order-text';
 
 export const OrderCard = memo(function OrderCard({ order }: { order: OrderSummary }): ReactElement {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const clock = useFacilityTime();
-  const manages = useMe().managedUnits.length > 0;
+  const manages = useManagesAnyUnit();
   return (
     <SummaryCard
       glyph={Wrench}

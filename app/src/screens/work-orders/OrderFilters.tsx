@@ -2,8 +2,8 @@ import { orderStatuses } from '@sitehand/core';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, Column, Row, SearchField, Select } from '../../components';
-import { useLargeText, useMe, useRead, useSettledQuery } from '../../hooks';
+import { Chips, choicesOf, Column, Row, SearchField, Select } from '../../components';
+import { useLargeText, useManagesAnyUnit, useRead, useSettledQuery } from '../../hooks';
 import type { OrderFilter } from './useOrderList';
 
 type FilterProps<Part extends keyof OrderFilter> = Pick<OrderFilter, Part> & {
@@ -33,7 +33,7 @@ const StatusFilter = memo(function StatusFilter({
 }: FilterProps<'status'>): ReactElement {
   const { t } = useTranslation('workOrders');
   // An open order is nobody's yet, so only a manager's list can hold one.
-  const manages = useMe().managedUnits.length > 0;
+  const manages = useManagesAnyUnit();
   return (
     <Select
       variant="pill"
@@ -57,10 +57,7 @@ const CategoryFilter = memo(function CategoryFilter({
   return (
     <Chips
       label={t('fields.category')}
-      choices={[
-        { value: null, label: t('list.allCategories') },
-        ...categories.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
+      choices={[{ value: null, label: t('list.allCategories') }, ...choicesOf(categories)]}
       value={categoryId}
       onChange={(chosen) => onChange({ categoryId: chosen })}
     />

@@ -6,10 +6,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section, Timeline, type TimelineStep } from '../../components';
+import { Section, Timeline, type Look, type TimelineStep } from '../../components';
 import { useFacilityTime } from '../../hooks';
 
-const looks: Record<OrderEvent['action'], Pick<TimelineStep, 'glyph' | 'tone'>> = {
+const looks: Record<OrderEvent['action'], Look> = {
   created: { glyph: Plus, tone: 'plain' },
   assigned: { glyph: UserCheck, tone: 'info' },
   directed: { glyph: Forward, tone: 'away' },
@@ -30,7 +30,7 @@ export function OrderHistory({ order }: { order: WorkOrder }): ReactElement {
       detail: payload.note
         ? t('events.note', { name: actor.fullName, note: payload.note })
         : actor.fullName,
-      when: clock.daysAgo(at) === 0 ? clock.time(at) : clock.dayAndTime(at),
+      when: clock.stamp(at),
     };
   }
 

@@ -15,7 +15,7 @@ import {
   PageList,
   TextButton,
 } from '../../components';
-import { useMe } from '../../hooks';
+import { useManagesAnyUnit } from '../../hooks';
 import { Bell } from '../notifications/Bell';
 import { OrderCard } from './OrderCard';
 import { OrderFilters } from './OrderFilters';
@@ -26,7 +26,7 @@ export function WorkScreen(): ReactElement {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const roomy = useWindowDimensions().width >= 360;
-  const manages = useMe().managedUnits.length > 0;
+  const manages = useManagesAnyUnit();
   const { filter, changeFilter, orders, read } = useOrderList();
   const rows = useOrderRows(orders, filter);
   const openForm = (): void => navigation.navigate('NewOrder');

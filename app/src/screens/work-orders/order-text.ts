@@ -11,7 +11,7 @@ const statusTones: Record<OrderStatus, Tone> = {
 };
 
 export function orderBadge(status: OrderStatus): Badge {
-  return { label: i18next.t(`status.${status}`, { ns: 'workOrders' }), tone: statusTones[status] };
+  return { label: i18next.t(`workOrders:status.${status}`), tone: statusTones[status] };
 }
 
 export function orderPlace({ locationText, unit }: OrderBrief): string {

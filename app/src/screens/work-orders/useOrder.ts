@@ -1,7 +1,8 @@
 import { openOrderActions, orderChanged, type OrderAction, type WorkOrder } from '@sitehand/core';
 import { useState } from 'react';
-import { useMe, useRead, useWrite, type Read } from '../../hooks';
+import { useManagesUnit, useMe, useRead, useWrite, type Read } from '../../hooks';
 import type { Answer, ApiFailure } from '../../services/api';
+import { failureToShow } from '../../utils/failures';
 
 type Sent = Promise<Answer<WorkOrder>>;
 
@@ -42,7 +43,7 @@ export function useOrder(id: string): OrderControls {
   const order = read.data;
   const shownVersion = order?.version ?? 0;
   const busy = [assign, direct, start, close].some((write) => write.busy);
-  const manages = me.managedUnits.some((unit) => unit.id === order?.unitId);
+  const manages = useManagesUnit(order?.unitId);
   const actions = order ? openOrderActions(order, { id: me.id, manages }) : [];
 
   // A reload may show that the step landed though its answer was lost, or that it is too late.
@@ -66,7 +67,7 @@ export function useOrder(id: string): OrderControls {
     const answer = await send({ id, version });
     const { data, error } = answer;
     if (data) read.show(data);
-    setState(error ? { attempt: sent, failure: error.status === 401 ? undefined : error } : {});
+    setState(error ? { attempt: sent, failure: failureToShow(error) } : {});
     return answer;
   }
 

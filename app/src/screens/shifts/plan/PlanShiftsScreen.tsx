@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Callout, Column, DiscardSheet, LeaveGuard, Page, PageHeader } from '../../../components';
+import {
+  Column,
+  DiscardSheet,
+  LeaveGuard,
+  Page,
+  PageHeader,
+  PinnedCallout,
+} from '../../../components';
 import { useLargeText } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
 import { space } from '../../../themes';
@@ -47,11 +54,7 @@ export function PlanShiftsScreen({ route }: ScreenProps<'PlanShifts'>): ReactEle
         initialQuery={route.params?.personName}
         header={largeText && controls}
       />
-      {!!refusal && (
-        <View style={styles.refusal}>
-          <Callout title={t('plan.notSaved')} message={refusal} />
-        </View>
-      )}
+      {!!refusal && <PinnedCallout title={t('plan.notSaved')} message={refusal} />}
       {plan?.status === 'draft' && (
         <SaveBar roster={roster} week={week.days.map(({ date }) => date)} />
       )}
@@ -65,5 +68,4 @@ export function PlanShiftsScreen({ route }: ScreenProps<'PlanShifts'>): ReactEle
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  refusal: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

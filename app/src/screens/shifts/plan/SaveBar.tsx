@@ -4,9 +4,8 @@ import Users from 'lucide-react-native/icons/users';
 import { startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Avatar, Button, IconDisc, PickerSheet } from '../../../components';
-import { useAnnounce } from '../../../hooks';
+import { useAnnounce, useCramped } from '../../../hooks';
 import { datesText } from '../day-text';
-import { useCramped } from '../useCramped';
 import type { Roster } from './useRoster';
 
 const everyone = 'everyone';

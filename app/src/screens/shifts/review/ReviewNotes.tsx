@@ -6,10 +6,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, EmptyState } from '../../../components';
+import { Column, EmptyState, Remark } from '../../../components';
 import { useFacilityTime } from '../../../hooks';
 import { monthName } from '../day-text';
-import { Remark } from '../DayParts';
 import type { UnitMonth } from '../usePlanChoice';
 import type { Reviewing } from './useReview';
 

@@ -12,9 +12,8 @@ import {
   searchFromCount,
   Segments,
 } from '../../../components';
-import { useLargeText, useNow } from '../../../hooks';
+import { useCramped, useLargeText, useNow } from '../../../hooks';
 import { LockedNotice, PlanChooser, PlanStatus } from '../PlanChooser';
-import { useCramped } from '../useCramped';
 import { usePlanChoice, type UnitMonth } from '../usePlanChoice';
 import { DaySheet } from './DaySheet';
 import { FinalizeSheet } from './FinalizeSheet';

@@ -13,11 +13,10 @@ import {
   Tappable,
   Typography,
 } from '../../../components';
-import { useWrite } from '../../../hooks';
+import { useCramped, useWrite } from '../../../hooks';
 import { size } from '../../../themes';
 import { formatDuration } from '../../../utils/facility-time';
 import { badgeLooks, durationText, plannedText, shortDate, workedText } from '../day-text';
-import { useCramped } from '../useCramped';
 import type { Reviewing } from './useReview';
 
 interface TransferBarProps extends Reviewing {

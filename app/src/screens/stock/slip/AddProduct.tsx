@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Column,
   FieldError,
+  Footnote,
   Icon,
   ListRow,
   Loaded,
   RowCard,
   SearchField,
-  Typography,
 } from '../../../components';
 import { useProductSearch } from '../useProductSearch';
 import { useQuantities } from '../useQuantities';
@@ -24,14 +24,6 @@ interface AddProductProps extends Pick<SlipForm, 'form'> {
 }
 
 const mostShown = 8;
-
-function Remark({ children }: { children: string }): ReactElement {
-  return (
-    <Typography variant="label" color="soft" align="center">
-      {children}
-    </Typography>
-  );
-}
 
 /** In the page, not in a sheet: the keyboard then stays up from search to quantity and back. */
 export function AddProduct({ form, onAdd, onNeedsRoom }: AddProductProps): ReactElement {
@@ -55,7 +47,7 @@ export function AddProduct({ form, onAdd, onNeedsRoom }: AddProductProps): React
   }
 
   if (lines.length >= maxSlipLines)
-    return <Remark>{t('form.full', { most: maxSlipLines })}</Remark>;
+    return <Footnote text={t('form.full', { most: maxSlipLines })} />;
   return (
     <Column gap="sm" onLayout={({ nativeEvent }) => narrowed && onNeedsRoom(nativeEvent.layout.y)}>
       <SearchField placeholder={t('form.add')} value={query} onChangeText={setQuery} />
@@ -84,7 +76,7 @@ export function AddProduct({ form, onAdd, onNeedsRoom }: AddProductProps): React
       ) : (
         <FieldError message={form.errorAt('lines')} />
       )}
-      {narrowed && more > 0 && <Remark>{t('search.more', { count: more })}</Remark>}
+      {narrowed && more > 0 && <Footnote text={t('search.more', { count: more })} />}
     </Column>
   );
 }

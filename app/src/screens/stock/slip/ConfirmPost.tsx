@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, Typography } from '../../../components';
+import { ConfirmSheet, Footnote } from '../../../components';
 import { slipLooks } from '../slip-looks';
 import { LineList } from './LineList';
 import type { SlipForm } from './useSlipForm';
@@ -34,9 +34,7 @@ export function ConfirmPost({
           .map((line, index) => ({ ...line, ...lines[index] }))}
       />
       {lines.length > mostShown && (
-        <Typography variant="label" color="soft" align="center">
-          {t('confirm.more', { count: lines.length - mostShown })}
-        </Typography>
+        <Footnote text={t('confirm.more', { count: lines.length - mostShown })} />
       )}
     </ConfirmSheet>
   );

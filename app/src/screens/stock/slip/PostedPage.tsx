@@ -9,16 +9,13 @@ import {
   Button,
   Callout,
   DetailRow,
-  flexible,
-  Icon,
   Page,
   PageHeader,
   PageScroll,
-  Row,
+  Remark,
   RowCard,
   Section,
   StatusBadge,
-  Typography,
 } from '../../../components';
 import { useFacilityTime, useMe } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -77,12 +74,10 @@ export function PostedPage({ slip, mine }: PostedPageProps): ReactElement {
             <LineList lines={mine.form.values.lines} />
           </Section>
         )}
-        <Row>
-          <Icon glyph={Lock} size={16} color="soft" />
-          <Typography variant="label" color="soft" style={flexible.grow}>
-            {t(type === 'delivery' ? 'posted.correctByReturn' : 'posted.correctByDelivery')}
-          </Typography>
-        </Row>
+        <Remark
+          glyph={Lock}
+          text={t(type === 'delivery' ? 'posted.correctByReturn' : 'posted.correctByDelivery')}
+        />
         {type === 'delivery' && (
           <Button
             small

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Callout } from '../../components';
 import { space } from '../../themes';
+import { Callout } from './Callout';
 
 /** Stands above the buttons that it speaks of, however far the page is scrolled. */
 export function PinnedCallout(callout: ComponentProps<typeof Callout>): ReactElement {
