@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { newId } from '../../fake-api/directory';
 import { cell } from '../../support/shifts';
-import { button, press, shows, testPhone, type } from '../support/launch';
+import { button, pass, press, shows, testPhone, type } from '../support/launch';
 
 // Today is Tuesday 12 January 2027, at a facility three hours ahead of UTC.
 
@@ -72,6 +72,25 @@ test("T4: a new month's first week is copied and typed; a failed save and a way 
     cell(worker, '2027-01-03', '08:30-16:00'),
   ]);
 }, 60_000);
+
+test('unsaved cells outlast the midnight that ends the month', async () => {
+  jest.setSystemTime(new Date('2027-01-31T23:59:00+03:00'));
+  const { fake, start } = managersPhone();
+  await start();
+  await press('Plan shifts');
+  await press('Start the plan');
+  await press('Bo Lind, Sunday 31 January, Not set');
+  await type('Start', '8');
+  await type('End', '16');
+
+  await pass(60_000);
+  await press('Set shift');
+  await press('Save');
+
+  expect(fake.inputsOf('saveShiftDays')).toMatchObject([
+    { days: [cell(worker, '2027-01-31', '08:00-16:00')] },
+  ]);
+});
 
 test('the review names each mismatch, takes a note, and counts what Finalize leaves unresolved', async () => {
   const { fake, start } = managersPhone();

@@ -29,7 +29,8 @@ export const wholeMonth = {
 /** Which unit and month a manager is looking at. A review opens on last month while it is a draft. */
 export function usePlanChoice(purpose: 'plan' | 'review', given?: UnitMonth): PlanChoice {
   const { unit: own, managedUnits } = useMe();
-  const thisMonth = monthOf(useFacilityTime().date());
+  // Held, or at midnight the next month would take the place of a plan with unsaved cells.
+  const [thisMonth] = useState(monthOf(useFacilityTime().date()));
   const lastMonth = addMonths(thisMonth, -1);
   const [chosen, choose] = useState(given);
 
