@@ -145,3 +145,24 @@ test('the form names what is missing, asks before it is left, and makes one orde
   expect(button('Assign')).toBeOnTheScreen();
   expect(phone.orders).toMatchObject([{ title: 'Broken window', categoryId: lifts.id }]);
 });
+
+test('what is typed after a lost answer stays in the form, which names the order that was made', async () => {
+  const phone = phoneOf('supervisor');
+  await phone.openList();
+  await press('New');
+  await type('Title', 'Broken window');
+  await type('Description', 'The pane is cracked.');
+  await press('Category: Choose');
+  await press('Lifts', 'radio');
+  phone.fake.failNext('createOrder', 'drop');
+  await press('Create order');
+
+  await type('Description', 'So is the next one.');
+  await press('Create order');
+  shows(`${phone.orders[0].number} was created before your last changes`);
+  expect(phone.orders).toHaveLength(1);
+
+  await press('Create order');
+  shows('So is the next one.');
+  expect(phone.orders).toHaveLength(2);
+});

@@ -27,7 +27,7 @@ type PickProps = PickerProps<string> & { label: string };
 
 export function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>): ReactElement {
   const { t } = useTranslation('workOrders');
-  const { form, failure, created } = useNewOrderForm();
+  const { form, failure, sentEarlier, created } = useNewOrderForm();
   const { managedUnits } = useMe();
   const categories = useRead('listCategories', {});
   const facilities = useRead('listFacilities', {});
@@ -55,6 +55,13 @@ export function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>): ReactEl
       <PageHeader title={t('new.title')} />
       <PageScroll ref={scroll} gap="lg">
         {!!failure && <Callout title={failure} />}
+        {!!sentEarlier && (
+          <Callout
+            tone="warn"
+            title={t('new.sentEarlier', { number: sentEarlier })}
+            message={t('new.changesKept')}
+          />
+        )}
         <FormField
           {...form.field('title')}
           label={t('fields.title')}
