@@ -26,7 +26,7 @@ export async function gridOf(parts: ShiftParts, plan: PlanRow): Promise<ShiftPla
   const { db, readLeave } = parts;
   const dates = weeksOfMonth(plan.month).flat();
   const range = { first: addDays(dates[0]!, -7), last: dates.at(-1)! };
-  const members = await membersOf(db, plan);
+  const members = await membersOf(parts, plan);
   const people = members.map(({ id, fullName }) => ({ id, fullName }));
   const ids = people.map(({ id }) => id);
   const calendarOf = await readCalendars(db, ids, range);

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { addTeam, cell } from '../../../test/support/shifts.ts';
+import { addRecords, addTeam, cell } from '../../../test/support/shifts.ts';
 import { createSigningWorld } from '../../../test/support/signing-world.ts';
 
 const world = await createSigningWorld();
@@ -71,4 +71,35 @@ test('approved leave lies over a draft without writing rows, and never over a fi
       start: null,
     });
   }
+});
+
+test("payroll gets a leaver's work and leave though no day was typed, and the next month omits them", async () => {
+  const { unit, manager, worker, planFor } = await addTeam(world);
+  const away = await world.addPerson({ unitId: unit.id });
+  const idle = await world.addPerson({ unitId: unit.id });
+  // Still May in UTC.
+  await addRecords(world, worker, '2026-06-01 00:30', '2026-06-01 02:30');
+  const { id } = await away.must('createRequest', {
+    type: 'leave',
+    description: 'Days that were left',
+    leaveStart: '2026-06-30',
+    leaveEnd: '2026-06-30',
+  });
+  await world.sql(`update requests set status = 'approved' where id = $1`, [id]);
+  await world.sql('update users set active = false where id = any($1)', [
+    [worker.id, away.id, idle.id],
+  ]);
+  const [june, july] = [await planFor('2026-06'), await planFor('2026-07')];
+  const listedIn = async (plan) => (await plan.grid()).people.map((person) => person.id).sort();
+
+  expect(await listedIn(june)).toEqual([manager.id, worker.id, away.id].sort());
+  expect(await listedIn(july)).toEqual([manager.id]);
+
+  await june.transfer(worker, '2026-06-01');
+  await june.finalize();
+
+  expect(await june.payroll()).toMatchObject([
+    { user_id: worker.id, date: '2026-06-01', kind: 'shift', planned_hours: '2' },
+    { user_id: away.id, date: '2026-06-30', kind: 'leave' },
+  ]);
 });

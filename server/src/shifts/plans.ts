@@ -95,7 +95,8 @@ export function changeDraft(
       await db.select().from(shiftPlans).where(managedPlan(actor, { id })).for('update'),
     );
     orRefuse(mayChangePlan(plan));
-    await change({ ...parts, db }, { plan, members: await lockMembers(db, plan) });
+    const inside = { ...parts, db };
+    await change(inside, { plan, members: await lockMembers(inside, plan) });
     return findPlan(db, actor, { id });
   });
 }

@@ -124,7 +124,7 @@ export async function reviewOf(
   plan: PlanRow,
 ): Promise<PlanReview> {
   return plan.status === 'draft'
-    ? reviewDraft(parts, actor, { plan, members: await membersOf(parts.db, plan) })
+    ? reviewDraft(parts, actor, { plan, members: await membersOf(parts, plan) })
     : { ...plan, ...(await snapshotOf(parts.db, plan)), overAt: null, undecidedLeave: 0 };
 }
 
