@@ -43,6 +43,7 @@ export type { UploadState } from './media/TrayTiles';
 export { uploadDraftFile, type DraftFile } from './media/draft-files';
 export * from './media/useMediaPicker';
 export * from './sheets/ConfirmSheet';
+export * from './sheets/FullScreen';
 export * from './sheets/LeaveGuard';
 export * from './sheets/NoteSheet';
 export * from './sheets/PickerSheet';
