@@ -7,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, type ButtonProps } from '../../components';
+import { useCramped } from '../../hooks';
 import type { Attendance } from './useAttendance';
 
 export function ClockButtons(attendance: Attendance): ReactElement {
@@ -34,6 +35,7 @@ export function ClockButtons(attendance: Attendance): ReactElement {
     return { label: t('buttons.settings'), glyph: Settings, onPress: mendAccess };
   }
   const second = remedy();
+  const wordsOnly = useCramped() && second ? { glyph: undefined } : {};
 
   return (
     <Row>
@@ -46,8 +48,9 @@ export function ClockButtons(attendance: Attendance): ReactElement {
         busy={busy}
         inert={justTurned}
         onPress={tap}
+        {...wordsOnly}
       />
-      {second && <Button grow variant={locked ? 'accent' : 'outline'} {...second} />}
+      {second && <Button grow variant={locked ? 'accent' : 'outline'} {...second} {...wordsOnly} />}
     </Row>
   );
 }
