@@ -69,7 +69,7 @@ export function WeekGrid({
   // Another week redraws every cell. Deferred, that work gives way to the next tap.
   const drawnWeek = useDeferredValue(week);
 
-  const searchable = lines.length >= searchFromCount;
+  const searchable = lines.length >= searchFromCount || !!initialQuery;
   const sought = useDeferredValue(searchable ? foldForSearch(query) : '');
   const line = cell && lines.find(({ id }) => id === cell.userId);
 
