@@ -185,3 +185,22 @@ test('a save or transfer that races Finalize lands wholly before it or is refuse
     }
   }
 });
+
+test('someone with no typed day who moves to a unit that has finalized is paid by the one they left', async () => {
+  const [left, joined] = [await addTeam(world), await addTeam(world)];
+  const plan = await left.planFor('2026-03');
+  await addRecords(
+    world,
+    left.worker,
+    '2026-03-10 08:00',
+    '2026-03-10 12:00',
+    '2026-03-20 08:00',
+    '2026-03-20 12:00',
+  );
+  await (await joined.planFor('2026-03')).finalize();
+
+  await world.sql('update users set unit_id = $1 where id = $2', [joined.unit.id, left.worker.id]);
+  await plan.finalize();
+
+  expect((await plan.payroll()).map(({ date }) => date)).toEqual(['2026-03-10', '2026-03-20']);
+});
