@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useSearch } from '../../app/src/hooks/useSearch';
+import { useSearch, useSettledQuery } from '../../app/src/hooks/useSearch';
 import { searchIn } from '../../app/src/utils/search';
 
 const items = [
@@ -41,9 +41,12 @@ test.each(['h15', 'zebra', '(', '.*'])('"%s" is not taken for something else', (
 
 test('the list follows the query after a pause, and comes back at once when it is cleared', () => {
   jest.useFakeTimers();
-  const { result, rerender } = renderHook((query: string) => useSearch(items, query, searchable), {
-    initialProps: '',
-  });
+  const { result, rerender } = renderHook(
+    (query: string) => useSearch(items, useSettledQuery(query), searchable),
+    {
+      initialProps: '',
+    },
+  );
   rerender('cafe');
   expect(result.current).toBe(items);
   act(() => jest.runOnlyPendingTimers());

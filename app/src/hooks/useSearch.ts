@@ -4,7 +4,7 @@ import { searchIn, type Searchable } from '../utils/search';
 export type { Searchable };
 
 /** The query once typing has paused. Clearing it takes effect at once. */
-export function useSettledQuery(query: string, pauseMs = 60): string {
+export function useSettledQuery(query: string, pauseMs = 30): string {
   const [settled, setSettled] = useState(query);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(query), query ? pauseMs : 0);
@@ -13,13 +13,12 @@ export function useSettledQuery(query: string, pauseMs = 60): string {
   return query && settled;
 }
 
-/** The items that match what is being typed, best first. Declare `searchable` outside the component. */
+/** The items that match a settled query, best first. Declare `searchable` outside the component. */
 export function useSearch<Item>(
   items: readonly Item[] | undefined,
   query: string,
   searchable: Searchable<Item>,
 ): readonly Item[] | undefined {
-  const settled = useSettledQuery(query);
   const search = useMemo(() => items && searchIn(items, searchable), [items, searchable]);
-  return useMemo(() => search?.(settled), [search, settled]);
+  return useMemo(() => search?.(query), [query, search]);
 }

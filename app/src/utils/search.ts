@@ -64,13 +64,12 @@ export function searchIn<Item>(
       return sum;
     }
 
-    return items
-      .map((item, index) => ({
-        item,
-        cost: isExact?.(item, query) ? -1 : cost(texts[index] ?? ''),
-      }))
-      .filter((found) => found.cost < Infinity)
-      .sort((a, b) => a.cost - b.cost)
-      .map(({ item }) => item);
+    // Costs are small whole numbers, so a list for each keeps the order without a sort.
+    const byCost: Item[][] = [];
+    items.forEach((item, index) => {
+      const rank = isExact?.(item, query) ? 0 : 1 + cost(texts[index] ?? '');
+      if (rank < Infinity) (byCost[rank] ??= []).push(item);
+    });
+    return byCost.flat();
   };
 }

@@ -30,9 +30,12 @@ window.phone = { handset, expireSignIn: () => services.api.call('signOut', {}) }
 createRoot(document.getElementById('root')!).render(<App services={services} />);
 createRoot(document.getElementById('launcher')!).render(<Launcher handset={handset} />);
 
+const wallClock = new Intl.DateTimeFormat('en-GB', {
+  timeStyle: 'short',
+  timeZone: demoFacility.timeZone,
+});
 function showTime(): void {
-  const format = { timeStyle: 'short', timeZone: demoFacility.timeZone } as const;
-  const time = new Date(services.api.now()).toLocaleTimeString('en-GB', format);
+  const time = wallClock.format(services.api.now());
   document.querySelector<HTMLElement>('#status-bar span')!.dataset.time = time;
 }
 showTime();

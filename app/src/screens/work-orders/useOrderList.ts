@@ -1,7 +1,6 @@
 import { orderNumberIn, type OrderStatus, type OrderSummary } from '@sitehand/core';
 import { useMemo, useReducer } from 'react';
-import { usePagedRead, useSettledQuery, type Read } from '../../hooks';
-import { searchIn, type Searchable } from '../../utils/search';
+import { usePagedRead, useSearch, useSettledQuery, type Searchable, type Read } from '../../hooks';
 
 export interface OrderFilter {
   /** What is typed, once typing has paused. */
@@ -44,8 +43,7 @@ export function useOrderList(): OrderList {
   const { query, status, categoryId } = filter;
 
   const unclosed = usePagedRead('listOrders', {}, { all: true });
-  const items = unclosed.data?.items;
-  const search = useMemo(() => searchIn(items ?? [], searchable), [items]);
+  const found = useSearch(unclosed.data?.items, query, searchable);
 
   const withClosed = status === 'closed' || status === 'any';
   const q = useSettledQuery(query.trim(), serverSearchPauseMs) || undefined;
@@ -62,8 +60,8 @@ export function useOrderList(): OrderList {
       (status === 'active' || status === 'any' || order.status === status) &&
       (!categoryId || order.categoryId === categoryId) &&
       !closedIds.has(order.id);
-    return [...search(query).filter(passes), ...(closedOrders ?? [])];
-  }, [categoryId, closedOrders, query, search, status]);
+    return [...(found ?? []).filter(passes), ...(closedOrders ?? [])];
+  }, [categoryId, closedOrders, found, status]);
 
   // "No orders match" would be a guess while pages are still arriving.
   const arriving = !!unclosed.data?.nextCursor && !unclosed.error;

@@ -69,11 +69,23 @@ function isSame(a?: TypedDay | null, b?: TypedDay | null): boolean {
 }
 
 /** A cell that is set back to what is saved is no change, so it cannot undo another manager's. */
-export function withCell(line: Line, date: string, typed: TypedDay | null): Line {
+function putCell(
+  edits: Map<string, TypedDay | null>,
+  line: Line,
+  date: string,
+  typed: TypedDay | null,
+): void {
   const saved = line.saved.get(date);
-  const edits = new Map(line.edits).set(date, typed);
-  if (saved?.source !== 'attendance' && isSame(typed, saved && typedUnder(saved)))
+  if (saved?.source !== 'attendance' && isSame(typed, saved && typedUnder(saved))) {
     edits.delete(date);
+  } else {
+    edits.set(date, typed);
+  }
+}
+
+export function withCell(line: Line, date: string, typed: TypedDay | null): Line {
+  const edits = new Map(line.edits);
+  putCell(edits, line, date, typed);
   return { ...line, edits };
 }
 
@@ -81,12 +93,14 @@ export function withCell(line: Line, date: string, typed: TypedDay | null): Line
 export function withWeekCopied(lines: Line[], week: string[], wall: WallClock): Line[] {
   const pairs = week.map((date) => ({ date, from: addDays(date, -7) }));
   return lines.flatMap((line) => {
-    const copied = pairs.reduce((next, { date, from }) => {
+    let edits: Map<string, TypedDay | null> | undefined;
+    for (const { date, from } of pairs) {
       const target = dayOn(line, date, wall);
       const typed = isOpen(line, date) && copiedInto(target, dayOn(line, from, wall));
-      return typed && !isSame(typed, target) ? withCell(next, date, typed) : next;
-    }, line);
-    return copied === line ? [] : copied;
+      if (!typed || isSame(typed, target)) continue;
+      putCell((edits ??= new Map(line.edits)), line, date, typed);
+    }
+    return edits ? { ...line, edits } : [];
   });
 }
 

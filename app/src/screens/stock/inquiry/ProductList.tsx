@@ -3,6 +3,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, PageList, RowCard, TextButton } from '../../../components';
+import { useSettledQuery } from '../../../hooks';
 import { useProductSearch } from '../useProductSearch';
 
 interface Opening {
@@ -25,7 +26,9 @@ const ProductRow = memo(function ProductRow({ product, onOpen }: Opening & { pro
   );
 });
 
-export function ProductList({ query, onOpen }: Opening & { query: string }): ReactElement {
+type ListProps = Opening & { query: string };
+
+const Matches = memo(function Matches({ query, onOpen }: ListProps) {
   const { t } = useTranslation('stock');
   const [shownInFull, setShownInFull] = useState<string>();
   const { read, best, more } = useProductSearch(
@@ -57,4 +60,9 @@ export function ProductList({ query, onOpen }: Opening & { query: string }): Rea
       }
     />
   );
+});
+
+/** A keystroke draws no row: the list waits for the query to settle. */
+export function ProductList({ query, onOpen }: ListProps): ReactElement {
+  return <Matches query={useSettledQuery(query)} onOpen={onOpen} />;
 }

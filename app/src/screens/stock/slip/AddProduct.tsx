@@ -12,6 +12,7 @@ import {
   RowCard,
   SearchField,
 } from '../../../components';
+import { useSettledQuery } from '../../../hooks';
 import { useProductSearch } from '../useProductSearch';
 import { useQuantities } from '../useQuantities';
 import { useOnHand } from './useOnHand';
@@ -31,7 +32,7 @@ export function AddProduct({ form, onAdd, onNeedsRoom }: AddProductProps): React
   const { amount } = useQuantities();
   const { warehouseId, lines } = form.values;
   const [query, setQuery] = useState('');
-  const { read, best, more, narrowed } = useProductSearch(query, mostShown);
+  const { read, best, more, narrowed } = useProductSearch(useSettledQuery(query), mostShown);
   const shown = narrowed ? best : [];
   const onHand = useOnHand(
     warehouseId,
