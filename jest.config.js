@@ -10,5 +10,6 @@ export default {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|lucide-react-native|@reduxjs|immer|react-redux|uuid))',
   ],
+  maxWorkers: 2,
   testTimeout: 120_000,
 };
