@@ -24,3 +24,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheets[useScheme()];
   };
 }
+
+/** A style for each token. Made once, they cost less to draw than a new object at each use. */
+export function stylesFor<Token extends string, Value, Style>(
+  tokens: Record<Token, Value>,
+  styleOf: (value: Value) => Style,
+): Record<Token, Style> {
+  const styles = Object.entries<Value>(tokens).map(([token, value]) => [token, styleOf(value)]);
+  return Object.fromEntries(styles) as Record<Token, Style>;
+}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size as sizes, tones, usePalette, type ColorName, type Tone } from '../../themes';
 
@@ -12,7 +12,7 @@ interface IconProps {
   bold?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   size = sizes.icon,
   color = 'ink',
@@ -24,7 +24,7 @@ export function Icon({
       <Drawing size={size} color={colors[color]} strokeWidth={bold ? 2.75 : 2} />
     </View>
   );
-}
+});
 
 /** How a kind or status is drawn. */
 export interface Look {

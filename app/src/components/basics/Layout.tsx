@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../../themes';
+import { space, stylesFor } from '../../themes';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof space;
@@ -9,7 +9,7 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap, grow, style, ...view }: LayoutProps): ReactElement {
-  return <View style={[gap && { gap: space[gap] }, grow && styles.grow, style]} {...view} />;
+  return <View style={[gap && styles[gap], grow && styles.grow, style]} {...view} />;
 }
 
 export function Row({ gap = 'sm', style, ...layout }: LayoutProps): ReactElement {
@@ -43,6 +43,7 @@ export function Grid({
 export const flexible = StyleSheet.create({ grow: { flex: 1 }, shrink: { flexShrink: 1 } });
 
 const styles = StyleSheet.create({
+  ...stylesFor(space, (gap) => ({ gap })),
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },

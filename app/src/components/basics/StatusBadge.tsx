@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, size, tones, usePalette, type Tone } from '../../themes';
 import { Icon, type Glyph } from './Icon';
@@ -11,7 +11,7 @@ export interface Badge {
   glyph?: Glyph;
 }
 
-export function StatusBadge({ label, tone, glyph }: Badge): ReactElement {
+export const StatusBadge = memo(function StatusBadge({ label, tone, glyph }: Badge): ReactElement {
   const colors = usePalette();
   const { text, fill } = tones[tone];
   return (
@@ -22,7 +22,7 @@ export function StatusBadge({ label, tone, glyph }: Badge): ReactElement {
       </Typography>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { minHeight: size.tag, paddingHorizontal: 10, borderRadius: radius.pill },

@@ -3,7 +3,8 @@ import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-na
 import {
   fonts,
   typeScale,
-  usePalette,
+  stylesFor,
+  themedStyles,
   type ColorName,
   type TypeVariant,
   type Weight,
@@ -24,7 +25,7 @@ export function Typography({
   style,
   ...text
 }: TypographyProps): ReactElement {
-  const colors = usePalette();
+  const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -32,8 +33,9 @@ export function Typography({
         styles.text,
         styles[variant],
         Platform.OS === 'android' && PixelRatio.getFontScale() > 1 && styles.fontsOwnLines,
-        weight && { fontFamily: fonts[weight] },
-        { color: colors[color], textAlign: align },
+        weight && styles[weight],
+        align && styles[align],
+        colors[color],
         style,
       ]}
       {...text}
@@ -41,8 +43,13 @@ export function Typography({
   );
 }
 
+const useColors = themedStyles((colors) => stylesFor(colors, (color) => ({ color })));
+
 const styles = StyleSheet.create({
   ...typeScale,
+  ...stylesFor(fonts, (fontFamily) => ({ fontFamily })),
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   text: { includeFontPadding: false },
   // Android enlarges a line height past `maxFontSizeMultiplier`, and from 14 on by less than its text.
   fontsOwnLines: { lineHeight: undefined },

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { radius, size, space, tones, usePalette, type ColorName } from '../../themes';
+import { radius, size, space, tones, stylesFor, themedStyles, type ColorName } from '../../themes';
 import { toneOf } from './day-text';
 
 interface CellLook {
@@ -28,9 +28,9 @@ interface DayCellProps extends PressableProps {
 
 /** A day in a grid. Over a hundred redraw at once, which a plain Pressable does a little faster. */
 export function DayCell({ look, style, ...pressable }: DayCellProps): ReactElement {
-  const colors = usePalette();
+  const [fills, borders] = [useFills(), useBorders()];
   const { fill, border = fill } = look;
-  const painted = { backgroundColor: colors[fill], borderColor: colors[border] };
+  const painted = [fills[fill], borders[border]];
   return (
     <Pressable
       role="button"
@@ -56,6 +56,11 @@ export const cellLayout = StyleSheet.create({
     paddingVertical: space.xs,
   },
 });
+
+const useFills = themedStyles((colors) =>
+  stylesFor(colors, (backgroundColor) => ({ backgroundColor })),
+);
+const useBorders = themedStyles((colors) => stylesFor(colors, (borderColor) => ({ borderColor })));
 
 const styles = StyleSheet.create({
   cell: {

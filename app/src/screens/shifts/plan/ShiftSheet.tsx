@@ -1,6 +1,6 @@
 import { shiftKinds } from '@sitehand/core';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import type { ReactElement } from 'react';
+import { startTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -63,7 +63,7 @@ export function ShiftSheet({ week, onClose, ...options }: ShiftSheetProps): Reac
         label={t('edit.kind')}
         choices={shiftKinds.map((value) => ({ value, label: t(`kind.${value}`) }))}
         value={form.values.kind}
-        onChange={(kind) => void form.setFieldValue('kind', kind)}
+        onChange={(kind) => startTransition(() => void form.setFieldValue('kind', kind))}
       />
       {isShift && <TimeFields form={form} />}
       {!!overlap && <Callout title={overlap} />}

@@ -69,6 +69,9 @@ export function WeekGrid({
   // Another week redraws every cell. Deferred, that work gives way to the next tap.
   const drawnWeek = useDeferredValue(week);
 
+  // So does a change, which is then drawn apart from the sheet that closes.
+  const drawnLines = useDeferredValue(lines);
+  const rows = drawnLines[0]?.saved === lines[0]?.saved ? drawnLines : lines;
   const searchable = lines.length >= searchFromCount || !!initialQuery;
   const sought = useDeferredValue(searchable ? foldForSearch(query) : '');
   const line = cell && lines.find(({ id }) => id === cell.userId);
@@ -78,7 +81,7 @@ export function WeekGrid({
       <PageList
         read={roster.read}
         items={
-          sought ? lines.filter(({ fullName }) => foldForSearch(fullName).includes(sought)) : lines
+          sought ? rows.filter(({ fullName }) => foldForSearch(fullName).includes(sought)) : rows
         }
         keyOf={({ id }) => id}
         gap={space.md}

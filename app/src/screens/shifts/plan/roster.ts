@@ -132,7 +132,10 @@ export function savesOf(lines: Line[]): { lines: Line[]; days: DayEdit[] }[] {
 /** The shifts that the plan uses, as "08:00–16:00", the commonest first. */
 export function usualTimesOf(plan: ShiftPlan): string[] {
   const uses = new Map<string, number>();
-  for (const day of plan.days.concat(plan.nearDays)) {
+  const days = plan.days.concat(plan.nearDays);
+  // A sample tells as much as all of a large unit's ten thousand days.
+  const step = Math.ceil(days.length / 1000);
+  for (const day of days.filter((_, index) => index % step === 0)) {
     if (day.kind !== 'shift' || day.source !== 'manual') continue;
     const times = plannedText(day);
     uses.set(times, (uses.get(times) ?? 0) + 1);
