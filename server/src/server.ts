@@ -1,8 +1,7 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { assembleJobs, assembleRoutes } from './areas.ts';
-import { createApp, type TrustProxy } from './http/app.ts';
+import { createApp, serverFor, type TrustProxy } from './http/app.ts';
 import { schedule } from './jobs.ts';
 import { listenForNotifications } from './notifications/listener.ts';
 import { createWaitingRoom } from './notifications/waiting-room.ts';
@@ -27,7 +26,7 @@ export async function createServer(
   { host, port, trustProxy = 0 }: ServerAddress,
 ): Promise<RunningServer> {
   const room = createWaitingRoom();
-  const http = createHttpServer(createApp(parts, assembleRoutes(parts, room), trustProxy));
+  const http = serverFor(createApp(parts, assembleRoutes(parts, room), trustProxy));
   // Longer than a proxy keeps an idle connection, so that it never reuses one that we just closed.
   http.keepAliveTimeout = 75_000;
   await once(http.listen({ host, port, backlog: 4096 }), 'listening');

@@ -12,7 +12,7 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 export async function startServerProcess(
   world: Pick<World, 'databaseUrl' | 'files'>,
   env = {},
-  args = ['server/dist/main.js'],
+  args = ['--enable-source-maps', 'server/dist/main.js'],
 ) {
   const folder = mkdtempSync(join(tmpdir(), 'sitehand-log-'));
   const logFile = openSync(join(folder, 'log'), 'w');

@@ -1,5 +1,7 @@
 import { rm } from 'node:fs/promises';
+import { promisify } from 'node:util';
 import { contract, hasBody, mayCall, type Area, type Route, type RouteName } from '@sitehand/core';
+import compression from 'compression';
 import type { Express, Request, Response } from 'express';
 import { prepareSignInCheck, type Actor } from '../auth/actor.ts';
 import type { Parts } from '../parts.ts';
@@ -10,6 +12,8 @@ import { createSlowLane } from './slow-lane.ts';
 import { receiveUpload } from './uploads.ts';
 
 type AnyHandler = (call: object) => Promise<unknown>;
+
+const compress = promisify(compression({ threshold: '4kb' }));
 
 /** Serves the contract. Each call is admitted first, so that a stranger's body is never read. */
 export function mountRoutes(app: Express, parts: Parts, routes: Routes<Area>): void {
@@ -60,7 +64,10 @@ export function mountRoutes(app: Express, parts: Parts, routes: Routes<Area>): v
     const handler = routes[name as RouteName] as AnyHandler;
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     app[method](route.path, async (req, res) => {
-      answer(route, await handle(route, handler, req, res), res);
+      const result = await handle(route, handler, req, res);
+      // Not before, or every held pull would carry its buffers.
+      await compress(req, res);
+      answer(route, result, res);
     });
   }
 }
