@@ -1,6 +1,7 @@
 import { contract } from '@sitehand/core';
 import { expect, test } from 'vitest';
 import { worldForFile } from '../../../test/support/file-world.ts';
+import { leaveFrom } from '../../../test/support/requests.ts';
 import { addRecords, addTeam, cell } from '../../../test/support/shifts.ts';
 
 const world = await worldForFile();
@@ -186,21 +187,51 @@ test('a save or transfer that races Finalize lands wholly before it or is refuse
   }
 });
 
-test('someone with no typed day who moves to a unit that has finalized is paid by the one they left', async () => {
+test.each([
+  ['has a draft', true],
+  ['has no plan yet', false],
+])(
+  'someone with no typed day who moves to a unit that has finalized is paid by the one they left, which %s',
+  async (_, planned) => {
+    const [left, joined] = [await addTeam(world), await addTeam(world)];
+    if (planned) await left.planFor('2026-03');
+    await addRecords(
+      world,
+      left.worker,
+      '2026-03-10 08:00',
+      '2026-03-10 12:00',
+      '2026-03-20 08:00',
+      '2026-03-20 12:00',
+    );
+    await (await joined.planFor('2026-03')).finalize();
+
+    await world.sql('update users set unit_id = $1 where id = $2', [
+      joined.unit.id,
+      left.worker.id,
+    ]);
+    const plan = await left.planFor('2026-03');
+    await plan.finalize();
+
+    expect((await plan.payroll()).map(({ date }) => date)).toEqual(['2026-03-10', '2026-03-20']);
+  },
+);
+
+test("a mover's month of leave is paid by the unit they left only if the new one has finalized it", async () => {
   const [left, joined] = [await addTeam(world), await addTeam(world)];
-  const plan = await left.planFor('2026-03');
-  await addRecords(
-    world,
-    left.worker,
-    '2026-03-10 08:00',
-    '2026-03-10 12:00',
-    '2026-03-20 08:00',
-    '2026-03-20 12:00',
-  );
+  const { id } = await left.worker.must('createRequest', leaveFrom('2026-03-30', '2026-04-01'));
+  await world.sql(`update requests set status = 'approved' where id = $1`, [id]);
+  await addRecords(world, left.worker, '2026-02-10 08:00', '2026-02-10 12:00');
   await (await joined.planFor('2026-03')).finalize();
 
   await world.sql('update users set unit_id = $1 where id = $2', [joined.unit.id, left.worker.id]);
-  await plan.finalize();
 
-  expect((await plan.payroll()).map(({ date }) => date)).toEqual(['2026-03-10', '2026-03-20']);
+  expect((await left.manager.must('listShiftPlans', left.unit)).items).toMatchObject([
+    { month: '2026-03' },
+  ]);
+  const paid = [];
+  for (const plan of [await left.planFor('2026-03'), await joined.planFor('2026-04')]) {
+    await plan.finalize();
+    paid.push((await plan.payroll()).map(({ date, kind }) => `${date} ${kind}`));
+  }
+  expect(paid).toEqual([['2026-03-30 leave', '2026-03-31 leave'], ['2026-04-01 leave']]);
 });
