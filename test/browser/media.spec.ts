@@ -50,9 +50,19 @@ test("an order's photos page and zoom, and its video plays and seeks (M1)", asyn
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
+  // The press begins on the spinner, and the picture takes its place before it ends.
+  let letThrough;
+  const pressed = new Promise((resolve) => (letThrough = resolve));
+  await page.route('**/api/media/*', (route) => pressed.then(() => route.continue()));
   await phone.tab('Work').click();
   await phone.text('With photos').click();
-  await phone.button('Photo 1 of 3').click();
+  const tile = phone.button('Photo 1 of 3');
+  await tile.hover();
+  await expect(tile).toHaveAttribute('aria-busy', 'true');
+  await page.mouse.down();
+  letThrough();
+  await expect(tile).not.toHaveAttribute('aria-busy', 'true');
+  await page.mouse.up();
   await expect.poll(shownBox).toMatchObject({ x: 0, width: 320 });
   await expectSoundScreen(phone);
 

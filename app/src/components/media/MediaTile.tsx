@@ -64,8 +64,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.card,
-    // A press that began on the spinner would be lost when the picture takes its place.
-    pointerEvents: 'box-only',
   },
   picture: { pointerEvents: 'none' },
   reason: { paddingTop: space.sm, paddingHorizontal: space.md },
