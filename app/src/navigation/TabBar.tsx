@@ -5,7 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, Tappable, Typography } from '../components';
 import { size, usePalette } from '../themes';
@@ -14,6 +14,12 @@ import { ClockDial } from './ClockDial';
 const glyphs = { Home: House, Work: Wrench, Requests: Inbox, Shifts: CalendarDays };
 const notchRadius = 42;
 const shoulder = 10;
+
+// VoiceOver knows tabs only by their bar's own trait, which Android refuses.
+const tabListRole = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 function NotchedGround({ height }: { height: number }): ReactElement {
   const { bar, line, canvas } = usePalette();
@@ -71,7 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <NotchedGround height={size.tabBar + insets.bottom} />
-      <View role="tablist" style={styles.tabs}>
+      <View {...tabListRole} style={styles.tabs}>
         <View style={styles.side}>{tabs.slice(0, half)}</View>
         <View style={styles.side}>{tabs.slice(half)}</View>
       </View>
