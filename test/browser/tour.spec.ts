@@ -1,4 +1,4 @@
-import { demoPassword, demoPeople } from '../../dev/demo/people.ts';
+import { demoPeople } from '../../dev/demo/people.ts';
 import { seedDirectory } from '../../dev/demo/directory.ts';
 import { seedDemo } from '../../dev/demo/seed.ts';
 import { startBuiltPreview } from '../../dev/preview-host.ts';
@@ -50,8 +50,8 @@ test('the preview’s panel signs two people in, each on a phone of their own', 
   world,
   page,
 }) => {
-  // The panel types the demo's own password.
-  await seedDirectory(world.db, demoPassword);
+  const password = unique();
+  await seedDirectory(world.db, password);
   const preview = await startBuiltPreview(world.url);
   const greeting = (phone: string) =>
     page
@@ -60,7 +60,7 @@ test('the preview’s panel signs two people in, each on a phone of their own', 
       .getByRole('heading', { name: /^Good / });
 
   try {
-    await page.goto(preview.url);
+    await page.goto(`${preview.url}?password=${password}`);
     await page.getByRole('button', { name: 'Daniel Okafor' }).click();
     await expect(greeting('first')).toContainText('Daniel');
     await page.getByRole('button', { name: 'Add a second phone' }).click();

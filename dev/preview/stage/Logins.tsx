@@ -5,6 +5,9 @@ import { keychainKey } from '../stand-ins/device';
 
 const { daniel, maya, jonas, robert, priya, grace } = demoPeople;
 
+/** `?password=` is for a database that was seeded with another. */
+const password = new URLSearchParams(location.search).get('password') ?? demoPassword;
+
 const nextFrame = (): Promise<number> => new Promise(requestAnimationFrame);
 
 /** Restarts the phone without its token and fills in the real sign-in form, as a password manager would. */
@@ -18,7 +21,7 @@ async function signIn(
   await new Promise((resolve) => frame.addEventListener('load', resolve, { once: true }));
 
   const page = frame.contentDocument!;
-  for (const [purpose, text] of Object.entries({ username, 'current-password': demoPassword })) {
+  for (const [purpose, text] of Object.entries({ username, 'current-password': password })) {
     let input: HTMLInputElement | null;
     while (!(input = page.querySelector(`input[autocomplete=${purpose}]`))) await nextFrame();
     // Through the prototype, since React ignores a value that is set on the element itself.
@@ -41,7 +44,7 @@ export function Logins({
       <legend>
         Sign in as{' '}
         <span>
-          password <code>{demoPassword}</code>
+          password <code>{password}</code>
         </span>
       </legend>
       {[daniel, maya, jonas, robert, priya, grace].map(({ username, fullName, roles }) => (
