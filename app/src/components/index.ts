@@ -48,4 +48,5 @@ export * from './sheets/LeaveGuard';
 export * from './sheets/NoteSheet';
 export * from './sheets/PickerSheet';
 export * from './sheets/Sheet';
+export * from './sheets/SheetHeadline';
 export { Topmost } from './sheets/Topmost';

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCramped } from '../../hooks';
 import type { Tone } from '../../themes';
-import { IconDisc, type Glyph } from '../basics/Icon';
+import type { Glyph } from '../basics/Icon';
 import { Column } from '../basics/Layout';
-import { Typography } from '../basics/Typography';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Callout } from '../feedback/Callout';
 import { Sheet, type OpenProps } from './Sheet';
+import { SheetHeadline } from './SheetHeadline';
 
 interface ConfirmSheetProps extends OpenProps {
   glyph: Glyph;
@@ -38,17 +37,7 @@ export function ConfirmSheet({
   const cramped = useCramped();
   return (
     <Sheet {...open} title={title} headless>
-      <Column gap="md" style={styles.centred}>
-        {!cramped && <IconDisc glyph={glyph} tone={tone} size={64} />}
-        <Column gap="xs" style={styles.words}>
-          <Typography role="heading" variant="title" align="center">
-            {title}
-          </Typography>
-          <Typography color="soft" align="center">
-            {message}
-          </Typography>
-        </Column>
-      </Column>
+      <SheetHeadline title={title} message={message} look={cramped ? undefined : { glyph, tone }} />
       {children}
       {!!error && <Callout title={error} />}
       <Column gap="sm">
@@ -58,8 +47,3 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  centred: { alignItems: 'center' },
-  words: { alignSelf: 'stretch' },
-});

@@ -19,7 +19,8 @@ import {
   ListRow,
   RowCard,
   Sheet,
-  Typography,
+  SheetHeadline,
+  type Look,
   type OpenProps,
 } from '../../components';
 import { useAnnounce, useInForeground, useMe, useStoreValue } from '../../hooks';
@@ -54,19 +55,9 @@ function useShortScreen(): boolean {
   return useWindowDimensions().height < 700;
 }
 
-function Headline({ title, message }: { title: string; message: string }): ReactElement {
-  const short = useShortScreen();
-  useAnnounce(`${title} ${message}`);
-  return (
-    <Column gap="xs" style={styles.inset}>
-      <Typography role="heading" variant={short ? 'heading' : 'title'} align="center">
-        {title}
-      </Typography>
-      <Typography color="soft" align="center">
-        {message}
-      </Typography>
-    </Column>
-  );
+function Headline(props: { title: string; message: string; look?: Look }): ReactElement {
+  useAnnounce(`${props.title} ${props.message}`);
+  return <SheetHeadline {...props} small={useShortScreen()} />;
 }
 
 /** What the prompt on the handset shows too. */
@@ -129,10 +120,11 @@ function Result(props: SignSheetProps & { result: SignatureResult }): ReactEleme
 
   return (
     <>
-      <Column gap="md" style={styles.centred}>
-        <IconDisc {...attemptLooks[result]} size={64} />
-        <Headline title={t(`sign.titles.${result}`)} message={messages[result]} />
-      </Column>
+      <Headline
+        look={attemptLooks[result]}
+        title={t(`sign.titles.${result}`)}
+        message={messages[result]}
+      />
       <Subject {...props} />
       {again && <Footnote text={t('sign.stillPending')} style={styles.inset} />}
       <Column gap="sm">
@@ -148,6 +140,5 @@ function Result(props: SignSheetProps & { result: SignatureResult }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  centred: { alignItems: 'center' },
   inset: { alignSelf: 'center', maxWidth: 320, paddingHorizontal: space.xs },
 });
