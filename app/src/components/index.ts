@@ -37,6 +37,7 @@ export * from './frame/Page';
 export * from './frame/PageHeader';
 export * from './frame/PageList';
 export * from './frame/PageScroll';
+export * from './frame/Unhurried';
 export * from './media/MediaGallery';
 export * from './media/MediaTray';
 export type { UploadState } from './media/TrayTiles';

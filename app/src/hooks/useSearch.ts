@@ -3,13 +3,22 @@ import { searchIn, type Searchable } from '../utils/search';
 
 export type { Searchable };
 
-/** The query once typing has paused. Clearing it takes effect at once. */
-export function useSettledQuery(query: string, pauseMs = 30): string {
-  const [settled, setSettled] = useState(query);
+/** Hands over the query once typing has paused, and an empty one at once. */
+export function useTypingPause(
+  query: string,
+  onPause: (query: string) => void,
+  pauseMs = 30,
+): void {
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(query), query ? pauseMs : 0);
+    const timer = setTimeout(() => onPause(query), query ? pauseMs : 0);
     return () => clearTimeout(timer);
-  }, [pauseMs, query]);
+  }, [onPause, pauseMs, query]);
+}
+
+/** The query as it stood at the last pause in typing. */
+export function useSettledQuery(query: string, pauseMs?: number): string {
+  const [settled, setSettled] = useState(query);
+  useTypingPause(query, setSettled, pauseMs);
   return query && settled;
 }
 

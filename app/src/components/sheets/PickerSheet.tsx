@@ -1,6 +1,6 @@
 import { foldForSearch } from '@sitehand/core';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import type { Read } from '../../hooks';
@@ -13,8 +13,10 @@ import { SearchField } from '../controls/SearchField';
 import { Loaded } from '../feedback/Loaded';
 import { Sheet, type OpenProps } from './Sheet';
 
+type PickerChoice<Value> = Choice<Value> & { detail?: string; leading?: ReactNode };
+
 export interface PickerProps<Value> {
-  choices: readonly (Choice<Value> & { detail?: string; leading?: ReactNode })[];
+  choices: readonly PickerChoice<Value>[];
   value?: Value;
   onChange: (value: Value) => void;
   /** Where the choices come from, for their loading and error states. */
@@ -23,6 +25,28 @@ export interface PickerProps<Value> {
 
 /** A list of this many gets a search field. */
 export const searchFromCount = 9;
+
+function ChoiceRow<Value>({
+  value,
+  label,
+  detail,
+  leading,
+  chosen,
+  onChange,
+}: PickerChoice<Value> & { chosen: boolean; onChange: (value: Value) => void }): ReactElement {
+  return (
+    <ListRow
+      title={label}
+      subtitle={detail}
+      leading={leading}
+      trailing={chosen && <IconDisc glyph={Check} tone="accent" size={24} />}
+      chosen={chosen}
+      onPress={() => onChange(value)}
+    />
+  );
+}
+
+const PickerRow = memo(ChoiceRow) as typeof ChoiceRow;
 
 /** A list to pick one from, with search once it is long. For a Sheet marked `list`. */
 function PickerList<Value extends string>({
@@ -52,8 +76,8 @@ function PickerList<Value extends string>({
         data={found}
         keyExtractor={(choice) => choice.value}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
-        maxToRenderPerBatch={6}
+        windowSize={3}
+        maxToRenderPerBatch={4}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           read ? (
@@ -65,14 +89,7 @@ function PickerList<Value extends string>({
           )
         }
         renderItem={({ item }) => (
-          <ListRow
-            title={item.label}
-            subtitle={item.detail}
-            leading={item.leading}
-            trailing={item.value === value && <IconDisc glyph={Check} tone="accent" size={24} />}
-            chosen={item.value === value}
-            onPress={() => onChange(item.value)}
-          />
+          <PickerRow {...item} chosen={item.value === value} onChange={onChange} />
         )}
       />
     </>

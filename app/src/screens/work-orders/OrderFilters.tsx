@@ -1,9 +1,9 @@
 import { orderStatuses } from '@sitehand/core';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, choicesOf, Column, Row, SearchField, Select } from '../../components';
-import { useLargeText, useManagesAnyUnit, useRead, useSettledQuery } from '../../hooks';
+import { useLargeText, useManagesAnyUnit, useRead, useTypingPause } from '../../hooks';
 import type { OrderFilter } from './useOrderList';
 
 type FilterProps<Part extends keyof OrderFilter> = Pick<OrderFilter, Part> & {
@@ -14,13 +14,20 @@ type FilterProps<Part extends keyof OrderFilter> = Pick<OrderFilter, Part> & {
 function QueryField({ query, onChange }: FilterProps<'query'>): ReactElement {
   const { t } = useTranslation('workOrders');
   const [text, setText] = useState(query);
-  const settled = useSettledQuery(text);
-  useEffect(() => onChange({ query: settled }), [onChange, settled]);
+  const [sought, setSought] = useState(query);
+  const search = useCallback(
+    (typed: string) => {
+      setSought(typed);
+      onChange({ query: typed });
+    },
+    [onChange],
+  );
+  useTypingPause(text, search);
 
-  const [lastQuery, setLastQuery] = useState(query);
-  if (query !== lastQuery) {
-    setLastQuery(query);
-    if (!query && settled) setText('');
+  // Clear filters has emptied it.
+  if (query !== sought) {
+    setSought(query);
+    setText(query);
   }
   return <SearchField placeholder={t('list.search')} value={text} onChangeText={setText} />;
 }

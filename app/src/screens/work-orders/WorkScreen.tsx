@@ -20,7 +20,6 @@ import { Bell } from '../notifications/Bell';
 import { OrderCard } from './OrderCard';
 import { OrderFilters } from './OrderFilters';
 import { noFilter, useOrderList } from './useOrderList';
-import { useOrderRows } from './useOrderRows';
 
 export function WorkScreen(): ReactElement {
   const { t } = useTranslation('workOrders');
@@ -28,7 +27,6 @@ export function WorkScreen(): ReactElement {
   const roomy = useWindowDimensions().width >= 360;
   const manages = useManagesAnyUnit();
   const { filter, changeFilter, orders, read } = useOrderList();
-  const rows = useOrderRows(orders, filter);
   const openForm = (): void => navigation.navigate('NewOrder');
 
   const couldWiden = filter.status === 'active' && !!filter.query.trim();
@@ -68,9 +66,8 @@ export function WorkScreen(): ReactElement {
       </PageHeader>
       <PageList
         read={read}
-        items={rows}
-        keyOf={({ key }) => key}
-        renderItem={({ order }) => <OrderCard order={order} />}
+        items={orders}
+        renderItem={(order) => <OrderCard order={order} />}
         header={<OrderFilters {...filter} onChange={changeFilter} />}
         empty={empty}
         footer={orders.length > 0 || read.data ? footer : undefined}

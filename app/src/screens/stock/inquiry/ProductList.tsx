@@ -39,10 +39,8 @@ const Matches = memo(function Matches({ query, onOpen }: ListProps) {
   return (
     <PageList
       read={read}
-      items={best.map((product, place) => ({ product, place }))}
-      // By place, so that the next search only changes the rows' text.
-      keyOf={({ place }) => String(place)}
-      renderItem={({ product }) => <ProductRow product={product} onOpen={onOpen} />}
+      items={best}
+      renderItem={(product) => <ProductRow product={product} onOpen={onOpen} />}
       footer={
         more > 0 ? (
           <TextButton
