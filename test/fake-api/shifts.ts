@@ -49,8 +49,10 @@ export function fakeShifts(directory: FakeDirectory) {
     return plan;
   }
 
-  function gridOf(plan: PlanHead) {
-    const all = [...entries.values()].map((entry) => planDayOf(entry, wall()));
+  function gridOf(plan: PlanHead, { first = '0', last = '9' } = {}) {
+    const all = [...entries.values()]
+      .filter(({ date }) => first <= date && date <= last)
+      .map((entry) => planDayOf(entry, wall()));
     return {
       ...plan,
       people: directory.members,
@@ -97,7 +99,7 @@ export function fakeShifts(directory: FakeDirectory) {
     const ruling = mayChangePlan(plan);
     if (!ruling.ok) throw ruling;
     change(input, plan);
-    return gridOf(plan);
+    return gridOf(plan, input.answerDates);
   };
 
   const routes: FakeRoutes = {

@@ -149,7 +149,10 @@ export async function addSite(world: World) {
     listShiftPlans: after('createShiftPlan', { ...page, id: unitId }),
     createShiftPlan: () => ({ id: randomUUID(), unitId, month }),
     getShiftPlan: after('createShiftPlan', { unitId, month }),
-    saveShiftDays: on('createShiftPlan', { days: [cell(worker, day.date, '08:00-16:00')] }),
+    saveShiftDays: on('createShiftPlan', {
+      days: [cell(worker, day.date, '08:00-16:00')],
+      answerDates: { first: day.date, last: day.date },
+    }),
     noteShiftDay: on('createShiftPlan', { ...day, note }),
     reviewShiftPlan: on('noteShiftDay'),
     transferShiftDays: on('saveShiftDays', { days: [day] }),

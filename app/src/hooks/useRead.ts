@@ -5,7 +5,7 @@ import { useCallback, useContext, useEffect, useMemo } from 'react';
 import { reads, replaceRead } from '../redux/reads';
 import { readForgotten, readSaved } from '../redux/saved';
 import { useServices } from '../services';
-import type { ApiFailure } from '../services/api';
+import type { ApiClient, ApiFailure } from '../services/api';
 import { isOutOfReach } from '../utils/failures';
 import { useStoreDispatch, useStoreValue } from './useStore';
 
@@ -37,25 +37,31 @@ const freshForMs = 10_000;
 /** The app always follows these, so a screen that opens just after they were read need not ask again. */
 const alwaysFollowed: RouteName[] = ['getMe', 'getHome'];
 
+function onServerClock(api: ApiClient, phoneTime: number): number {
+  return phoneTime + api.now() - Date.now();
+}
+
 function useSavedQuery<Data>(
   key: string,
   query: Query<Data>,
   saveIf: ReadOptions<Data>['save'],
+  freshMs = freshForMs,
 ): Read<Data> {
   const { api } = useServices();
   const dispatch = useStoreDispatch();
   const navigation = useContext(NavigationContext);
-  const copy = useStoreValue((state) => state.saved[key]);
   const { currentData: data, fulfilledTimeStamp: readAt = 0, refetch } = query;
+  // Followed only while it is shown, or saving each answer would draw the screen once more.
+  const copy = useStoreValue((state) => (data === undefined ? state.saved[key] : undefined));
+  const savedAt = useMemo(() => onServerClock(api, readAt), [api, readAt]);
   const error = query.error as ApiFailure | undefined;
   const outOfReach = !!error && isOutOfReach(error);
   const save = data !== undefined && (typeof saveIf === 'function' ? saveIf(data) : saveIf);
 
   useEffect(() => {
-    const savedAt = api.now() - (Date.now() - readAt);
     if (outOfReach) dispatch(readForgotten(key));
     else if (save) dispatch(readSaved({ key, data, savedAt }));
-  }, [api, data, dispatch, key, outOfReach, readAt, save]);
+  }, [data, dispatch, key, outOfReach, save, savedAt]);
 
   const reload = useCallback(async () => {
     try {
@@ -67,16 +73,15 @@ function useSavedQuery<Data>(
 
   // Tabs and the screens under the top one stay mounted, and would otherwise never read again.
   useEffect(
-    () =>
-      navigation?.addListener('focus', () => void (Date.now() - readAt > freshForMs && reload())),
-    [navigation, readAt, reload],
+    () => navigation?.addListener('focus', () => void (Date.now() - readAt >= freshMs && reload())),
+    [freshMs, navigation, readAt, reload],
   );
 
   return {
     data: outOfReach ? undefined : (data ?? (copy?.data as Data | undefined)),
     error,
     fetching: query.isFetching,
-    savedAt: copy?.savedAt,
+    savedAt: save ? savedAt : copy?.savedAt,
     reload,
   };
 }
@@ -101,6 +106,8 @@ export function useRead<Name extends RouteName>(
     `${name} ${JSON.stringify(input)}`,
     query as Query<Output<Name>>,
     save,
+    // Writes on the screen above may have left a large read as it was.
+    large ? 0 : freshForMs,
   );
 
   function show(value: Output<Name>): void {

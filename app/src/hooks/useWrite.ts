@@ -1,4 +1,4 @@
-import type { Input, Output, RouteName } from '@sitehand/core';
+import { areaOf, type Input, type Output, type RouteName } from '@sitehand/core';
 import { useRef, useState } from 'react';
 import { callApi } from '../redux/call-api';
 import { refreshAfterWrite } from '../redux/reads';
@@ -14,8 +14,14 @@ interface Write<Name extends RouteName> {
   clearError: () => void;
 }
 
-/** Sends a change, never queued, and then refreshes what is on screen. */
-export function useWrite<Name extends RouteName>(name: Name): Write<Name> {
+/**
+ * Sends a change, never queued, and then refreshes what is on screen. After a success it leaves
+ * the reads in `except`, for those that are too large to read again unasked.
+ */
+export function useWrite<Name extends RouteName>(
+  name: Name,
+  { except }: { except?: RouteName[] } = {},
+): Write<Name> {
   const dispatch = useStoreDispatch();
   const underWay = useRef<Promise<Answer<Output<Name>>>>(undefined);
   const [busy, setBusy] = useState(false);
@@ -26,7 +32,8 @@ export function useWrite<Name extends RouteName>(name: Name): Write<Name> {
     setError(undefined);
     const answer = await dispatch(callApi(name, input));
     // Also after a refusal, which usually means that the screen was out of date.
-    if (answer.error?.code !== 'offline') dispatch(refreshAfterWrite());
+    if (answer.error?.code !== 'offline')
+      dispatch(refreshAfterWrite(areaOf(name), answer.error ? [] : except));
     underWay.current = undefined;
     setBusy(false);
     setError(failureToShow(answer.error));

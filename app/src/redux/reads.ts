@@ -10,14 +10,25 @@ interface ReadArgs {
   input: object;
 }
 
+interface Tag {
+  type: Area;
+  id: RouteName;
+}
+
 const everyArea = Object.keys(areas) as Area[];
 
 const baseQuery: BaseQueryFn<ReadArgs, unknown, ApiFailure> = ({ name, input }, { dispatch }) =>
   (dispatch as Dispatch)(callApi(name, input));
 
+function tagOf(name: RouteName): Tag {
+  return { type: areaOf(name), id: name };
+}
+
+const tagsOf = (_data: unknown, _error: unknown, { name }: ReadArgs): Tag[] => [tagOf(name)];
+
 const oneAnswer = {
   query: (args: ReadArgs) => args,
-  providesTags: (_data: unknown, _error: unknown, { name }: ReadArgs) => [areaOf(name)],
+  providesTags: tagsOf,
 };
 
 /** These endpoints serve every GET route of the contract; the hooks add each route's types. */
@@ -40,7 +51,7 @@ export const reads = createApi({
         name,
         input: { ...input, cursor: pageParam ?? undefined },
       }),
-      providesTags: (_data, _error, { name }) => [areaOf(name)],
+      providesTags: tagsOf,
     }),
   }),
 });
@@ -62,7 +73,15 @@ export function refreshEverything(): UnknownAction {
   return refreshAreas(everyArea);
 }
 
-/** A write in one area often shows in another. Only administrators change the directory. */
-export function refreshAfterWrite(): UnknownAction {
-  return refreshAreas(everyArea.filter((area) => area !== 'directory'));
+/** Where a write shows, besides its own area, Home and the notifications. */
+const alsoShownIn: Partial<Record<Area, Area[]>> = {
+  approvals: ['requests', 'shifts'],
+  requests: ['approvals', 'shifts', 'workOrders'],
+  workOrders: ['requests'],
+};
+
+export function refreshAfterWrite(area: Area, except: RouteName[] = []): UnknownAction {
+  const stale: Area[] = [area, 'home', 'notifications', ...(alsoShownIn[area] ?? [])];
+  const names = stale.flatMap((each) => Object.keys(areas[each]) as RouteName[]);
+  return reads.util.invalidateTags(names.filter((name) => !except.includes(name)).map(tagOf));
 }

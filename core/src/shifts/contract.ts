@@ -104,7 +104,13 @@ export const shiftsContract = {
     path: '/shift-plans/:id/days',
     summary: 'Set these days and leave the others. A null kind removes a day',
     access: managers,
-    input: byId.extend({ days: z.array(dayEditSchema).max(maxPlanCells, tooMany) }),
+    input: byId.extend({
+      days: z.array(dayEditSchema).max(maxPlanCells, tooMany),
+      answerDates: z
+        .object({ first: dateSchema, last: dateSchema })
+        .optional()
+        .describe("The answer lists only these dates, since a large unit's month is megabytes"),
+    }),
     output: shiftPlanSchema,
   },
   noteShiftDay: {

@@ -47,7 +47,8 @@ export function planDayOf(entry: PlanEntry, wall: WallClock): PlanDay {
   const { userId, date, typed, approvedLeave, transfer } = entry;
   const { kind, start, end } = expectedOn(entry);
   const span = plannedSpan(entry, wall);
-  const lengthMs = span ? lengthOf(span) : 0;
+  // Whole already, but V8 sees a float, and would rebuild every day of a month that it has parsed.
+  const lengthMs = span ? Math.round(lengthOf(span)) : 0;
   const day: PlanDay = { userId, date, kind, start, end, source: 'manual', lengthMs };
   if (!transfer) return approvedLeave ? { ...day, approvedLeave, typed } : day;
   return {

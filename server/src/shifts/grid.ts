@@ -5,6 +5,7 @@ import {
   planDayOf,
   planDaySchema,
   weeksOfMonth,
+  type DateRange,
   type ShiftPlan,
 } from '@sitehand/core';
 import { wallClockOf } from '../directory/wall-clock.ts';
@@ -19,13 +20,26 @@ async function finalizedGrid({ db }: ShiftParts, plan: PlanRow): Promise<ShiftPl
   return { ...plan, people, days: planDaySchema.array().parse(days), nearDays: [], takenDays: [] };
 }
 
+/** The month's weeks and the one before them, or those of their dates that are wanted. */
+function rangeOfGrid(month: string, wanted?: DateRange): DateRange {
+  const dates = weeksOfMonth(month).flat();
+  const [first, last] = [addDays(dates[0]!, -7), dates.at(-1)!];
+  return {
+    first: wanted && wanted.first > first ? wanted.first : first,
+    last: wanted && wanted.last < last ? wanted.last : last,
+  };
+}
+
 /** The plan with its days, as the week grid shows it. */
-export async function gridOf(parts: ShiftParts, plan: PlanRow): Promise<ShiftPlan> {
+export async function gridOf(
+  parts: ShiftParts,
+  plan: PlanRow,
+  wanted?: DateRange,
+): Promise<ShiftPlan> {
   if (plan.status === 'finalized') return finalizedGrid(parts, plan);
 
   const { db, readLeave } = parts;
-  const dates = weeksOfMonth(plan.month).flat();
-  const range = { first: addDays(dates[0]!, -7), last: dates.at(-1)! };
+  const range = rangeOfGrid(plan.month, wanted);
   const members = await membersOf(parts, plan);
   const people = members.map(({ id, fullName }) => ({ id, fullName }));
   const ids = people.map(({ id }) => id);

@@ -96,6 +96,30 @@ test('a bad cell refuses the whole save', async () => {
   expect((await june.grid()).days).toEqual([]);
 });
 
+test('a save answers with only the dates that it is asked for, and stores them all', async () => {
+  const { manager, worker, planFor } = await addTeam(world);
+  await planFor('2026-06', cell(worker, '2026-06-28', 'off'), cell(worker, '2026-06-30', 'off'));
+  const july = await planFor('2026-07', cell(worker, '2026-07-05', 'off'));
+  const days = [cell(worker, '2026-07-01', '08:00-16:00'), cell(worker, '2026-07-06', 'leave')];
+  async function answerFor(first: string, last: string) {
+    const plan = await manager.must('saveShiftDays', {
+      id: july.id,
+      days,
+      answerDates: { first, last },
+    });
+    return brief([...plan.nearDays, ...plan.days]);
+  }
+
+  expect(await answerFor('2026-06-29', '2026-07-05')).toEqual([
+    '2026-06-30 off',
+    '2026-07-01 08:00',
+    '2026-07-05 off',
+  ]);
+  expect(await answerFor('2000-01-01', '2099-12-31')).toHaveLength(5);
+  expect(await answerFor('2026-07-06', '2026-07-01')).toEqual([]);
+  expect((await july.grid()).days).toHaveLength(3);
+});
+
 test('shifts may touch, and a run of them can be moved in one save', async () => {
   const { worker, planFor } = await addTeam(world);
   const both = (times) => ['2026-06-01', '2026-06-02'].map((date) => cell(worker, date, times));

@@ -18,7 +18,8 @@ export function shiftRoutes(parts: ShiftParts): Routes<'shifts'> {
       return { record: await withDays(record), isNew };
     },
     getShiftPlan: ({ actor, input }) => findPlan(db, actor, input).then(withDays),
-    saveShiftDays: ({ actor, input }) => saveDays(parts, actor, input).then(withDays),
+    saveShiftDays: async ({ actor, input }) =>
+      gridOf(parts, await saveDays(parts, actor, input), input.answerDates),
     noteShiftDay: ({ actor, input }) => noteDay(parts, actor, input).then(withDays),
     reviewShiftPlan: async ({ actor, input }) =>
       reviewOf(parts, actor, await findPlan(db, actor, input)),

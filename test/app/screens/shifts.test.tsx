@@ -73,6 +73,36 @@ test("T4: a new month's first week is copied and typed; a failed save and a way 
   ]);
 }, 60_000);
 
+test("a save brings in a colleague's cells of its week, keeps the other weeks, and reads the month again only if it fails", async () => {
+  const { fake, start } = managersPhone();
+  fake.shifts.start('2027-01');
+  fake.shifts.type(['05', '12', '14'].map((day) => cell(worker, `2027-01-${day}`, '08:00-16:00')));
+  await start();
+  await press('Plan shifts');
+  await press('Bo Lind, Tuesday 12 January, 08:00–16:00');
+  await press('Off', 'radio');
+  await press('Set day off');
+  fake.shifts.type([cell(worker, '2027-01-13', '22:00-06:00'), cell(worker, '2027-01-14', null)]);
+
+  await press('Save');
+  for (const day of [
+    'Tuesday 12 January, Off',
+    'Wednesday 13 January, 22:00–06:00',
+    'Thursday 14 January, Not set',
+  ])
+    expect(button(`Bo Lind, ${day}`)).toBeOnTheScreen();
+  await press('Previous week');
+  await press('Bo Lind, Tuesday 5 January, 08:00–16:00');
+  expect(fake.inputsOf('getShiftPlan')).toHaveLength(1);
+
+  await press('Off', 'radio');
+  await press('Set day off');
+  fake.failNext('saveShiftDays', 'drop');
+  await press('Save');
+  await pass(10_000);
+  expect(fake.inputsOf('getShiftPlan').length).toBeGreaterThan(1);
+}, 60_000);
+
 test('unsaved cells outlast the midnight that ends the month', async () => {
   jest.setSystemTime(new Date('2027-01-31T23:59:00+03:00'));
   const { fake, start } = managersPhone();

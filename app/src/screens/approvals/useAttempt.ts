@@ -14,7 +14,7 @@ const refreshOnceEnded =
   async (dispatch, getState) => {
     while (getState().session.status === 'active') {
       const { data } = await dispatch(callApi('getSignature', { txn }));
-      if (data?.result !== 'pending') return void dispatch(refreshAfterWrite());
+      if (data?.result !== 'pending') return void dispatch(refreshAfterWrite('approvals'));
       await new Promise<void>((resolve) => setTimeout(resolve, 2 * pollMs));
     }
   };
@@ -43,7 +43,7 @@ export function useAttempt(
   const announceEnd = useEffectEvent(onEnd);
   useEffect(() => {
     if (!endedTxn) return;
-    dispatch(refreshAfterWrite());
+    dispatch(refreshAfterWrite('approvals'));
     announceEnd();
   }, [dispatch, endedTxn]);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Loaded, MapPage, OfflineBanner } from '../../components';
+import { Loaded, MapPage, OfflineBanner, Unhurried } from '../../components';
 import { useRead } from '../../hooks';
 import { Greeting, greetingHeight } from './Greeting';
 import { Summary } from './Summary';
@@ -11,19 +11,21 @@ export function HomeScreen(): ReactElement {
   const read = useRead('getHome', {});
   const position = useOneFix();
   return (
-    <MapPage
-      read={read}
-      map={{ position, focus: 'site', labelled: false }}
-      mapHeight={146}
-      headerHeight={greetingHeight}
-      header={<Greeting clockedIn={read.data?.lastRecord?.type === 'in'} />}
-    >
-      <OfflineBanner read={read} />
-      <Loaded read={read} skeleton={[74, 82]}>
-        {(home) => <Summary home={home} />}
-      </Loaded>
-      <Tools />
-      {read.data?.upNext && <UpNext order={read.data.upNext} />}
-    </MapPage>
+    <Unhurried>
+      <MapPage
+        read={read}
+        map={{ position, focus: 'site', labelled: false }}
+        mapHeight={146}
+        headerHeight={greetingHeight}
+        header={<Greeting clockedIn={read.data?.lastRecord?.type === 'in'} />}
+      >
+        <OfflineBanner read={read} />
+        <Loaded read={read} skeleton={[74, 82]}>
+          {(home) => <Summary home={home} />}
+        </Loaded>
+        <Tools />
+        {read.data?.upNext && <UpNext order={read.data.upNext} />}
+      </MapPage>
+    </Unhurried>
   );
 }

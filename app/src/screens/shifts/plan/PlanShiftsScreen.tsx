@@ -8,6 +8,7 @@ import {
   Page,
   PageHeader,
   PinnedCallout,
+  Unhurried,
 } from '../../../components';
 import { useLargeText } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -45,19 +46,23 @@ export function PlanShiftsScreen({ route }: ScreenProps<'PlanShifts'>): ReactEle
 
   return (
     <Page>
-      <PageHeader title={t('plan.title')}>{plan && <PlanStatus status={plan.status} />}</PageHeader>
-      {!largeText && <View style={styles.controls}>{controls}</View>}
-      <WeekGrid
-        roster={roster}
-        month={choice.month}
-        week={week.days}
-        initialQuery={route.params?.personName}
-        header={largeText && controls}
-      />
-      {!!refusal && <PinnedCallout title={t('plan.notSaved')} message={refusal} />}
-      {plan?.status === 'draft' && (
-        <SaveBar roster={roster} week={week.days.map(({ date }) => date)} />
-      )}
+      <Unhurried>
+        <PageHeader title={t('plan.title')}>
+          {plan && <PlanStatus status={plan.status} />}
+        </PageHeader>
+        {!largeText && <View style={styles.controls}>{controls}</View>}
+        <WeekGrid
+          roster={roster}
+          month={choice.month}
+          week={week.days}
+          initialQuery={route.params?.personName}
+          header={largeText && controls}
+        />
+        {!!refusal && <PinnedCallout title={t('plan.notSaved')} message={refusal} />}
+        {plan?.status === 'draft' && (
+          <SaveBar roster={roster} week={week.days.map(({ date }) => date)} />
+        )}
+      </Unhurried>
       <LeaveGuard when={unsaved > 0} />
       {wanted && (
         <DiscardSheet visible onClose={() => setWanted(undefined)} onDiscard={() => open(wanted)} />

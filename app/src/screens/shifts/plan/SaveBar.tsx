@@ -32,7 +32,13 @@ export function SaveBar({ roster, week }: { roster: Roster; week: string[] }): R
         inert={busy}
         onPress={() => startTransition(() => setCopying(true))}
       />
-      <Button grow label={t('plan.save')} disabled={!unsaved} busy={busy} onPress={roster.save} />
+      <Button
+        grow
+        label={t('plan.save')}
+        disabled={!unsaved}
+        busy={busy}
+        onPress={() => roster.save(week)}
+      />
       {copying && (
         <PickerSheet
           visible
@@ -53,15 +59,13 @@ export function SaveBar({ roster, week }: { roster: Roster; week: string[] }): R
               leading: <Avatar name={fullName} size={36} />,
             })),
           ]}
-          onChange={(whose) =>
-            startTransition(() => {
-              setCopying(false);
-              roster.copyWeek(
-                lines.filter(({ id }) => whose === everyone || whose === id),
-                week,
-              );
-            })
-          }
+          onChange={(whose) => {
+            setCopying(false);
+            roster.copyWeek(
+              lines.filter(({ id }) => whose === everyone || whose === id),
+              week,
+            );
+          }}
         />
       )}
     </ActionBar>

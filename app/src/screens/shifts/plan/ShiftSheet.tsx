@@ -63,7 +63,7 @@ export function ShiftSheet({ week, onClose, ...options }: ShiftSheetProps): Reac
         label={t('edit.kind')}
         choices={shiftKinds.map((value) => ({ value, label: t(`kind.${value}`) }))}
         value={form.values.kind}
-        onChange={(kind) => startTransition(() => void form.setFieldValue('kind', kind))}
+        onChange={(kind) => startTransition(() => void form.setFieldValue('kind', kind, false))}
       />
       {isShift && <TimeFields form={form} />}
       {!!overlap && <Callout title={overlap} />}
@@ -90,7 +90,7 @@ export function ShiftSheet({ week, onClose, ...options }: ShiftSheetProps): Reac
         <Button
           label={t(`edit.set.${form.values.kind}`)}
           disabled={!!overlap}
-          onPress={form.submit}
+          onPress={() => (preview ? onSet(preview.typed) : form.submit())}
         />
         {canClear && (
           <TextButton label={t('edit.clear')} color="soft" onPress={() => onSet(null)} />

@@ -66,12 +66,6 @@ export function WeekGrid({
     (userId: string, date: string) => startTransition(() => setCell({ userId, date })),
     [],
   );
-  // Another week redraws every cell. Deferred, that work gives way to the next tap.
-  const drawnWeek = useDeferredValue(week);
-
-  // So does a change, which is then drawn apart from the sheet that closes.
-  const drawnLines = useDeferredValue(lines);
-  const rows = drawnLines[0]?.saved === lines[0]?.saved ? drawnLines : lines;
   const searchable = lines.length >= searchFromCount || !!initialQuery;
   const sought = useDeferredValue(searchable ? foldForSearch(query) : '');
   const line = cell && lines.find(({ id }) => id === cell.userId);
@@ -81,11 +75,11 @@ export function WeekGrid({
       <PageList
         read={roster.read}
         items={
-          sought ? rows.filter(({ fullName }) => foldForSearch(fullName).includes(sought)) : rows
+          sought ? lines.filter(({ fullName }) => foldForSearch(fullName).includes(sought)) : lines
         }
         keyOf={({ id }) => id}
         gap={space.md}
-        renderItem={(item) => <WeekRow {...item} week={drawnWeek} wall={wall} onOpen={openCell} />}
+        renderItem={(item) => <WeekRow {...item} week={week} wall={wall} onOpen={openCell} />}
         header={
           (header || searchable) && (
             <>

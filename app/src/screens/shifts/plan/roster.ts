@@ -1,11 +1,14 @@
 import {
   addDays,
   copiedInto,
+  datesIn,
   maxPlanCells,
   monthOf,
   planDayOf,
   typedUnder,
+  type DateRange,
   type DayEdit,
+  type PersonDay,
   type Person,
   type PlanDay,
   type ShiftPlan,
@@ -127,6 +130,27 @@ export function savesOf(lines: Line[]): { lines: Line[]; days: DayEdit[] }[] {
     }
   }
   return saves;
+}
+
+/** From the first to the last of these dates. */
+export function rangeOf(dates: string[]): DateRange {
+  const inOrder = [...new Set(dates)].sort();
+  return { first: inOrder[0]!, last: inOrder[inOrder.length - 1]! };
+}
+
+/** The plan after a save whose answer lists only these dates. */
+export function withAnswer(plan: ShiftPlan, answer: ShiftPlan, answerDates: DateRange): ShiftPlan {
+  // Finalized just after the save, it answers with the whole month.
+  if (answer.status === 'finalized') return answer;
+  const answered = new Set(datesIn(answerDates));
+  const merged = <Day extends PersonDay>(held: Day[], fresh: Day[]): Day[] =>
+    held.filter(({ date }) => !answered.has(date)).concat(fresh);
+  return {
+    ...answer,
+    days: merged(plan.days, answer.days),
+    nearDays: merged(plan.nearDays, answer.nearDays),
+    takenDays: merged(plan.takenDays, answer.takenDays),
+  };
 }
 
 /** The shifts that the plan uses, as "08:00–16:00", the commonest first. */

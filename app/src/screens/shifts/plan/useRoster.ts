@@ -1,13 +1,16 @@
 import type { ShiftPlan, TypedDay, WallClock } from '@sitehand/core';
 import { startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { useFacilityTime, useRead, useWrite, type Read } from '../../../hooks';
+import { nextTask } from '../../../utils/next-task';
 import { plannedText } from '../day-text';
 import { wholeMonth, type PlanChoice } from '../usePlanChoice';
 import { wallClockFrom } from '../wall-clock';
 import {
   linesOf,
+  rangeOf,
   savesOf,
   usualTimesOf,
+  withAnswer,
   withCell,
   withEdits,
   withWeekCopied,
@@ -30,7 +33,8 @@ export interface Roster {
   start: () => void;
   setDay: (line: Line, date: string, typed: TypedDay | null) => void;
   copyWeek: (lines: Line[], week: string[]) => void;
-  save: () => void;
+  /** Also brings the week on screen up to date. */
+  save: (week: string[]) => void;
   discard: () => void;
 }
 
@@ -44,7 +48,9 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
   // A newer copy redraws every row, which can wait. Another plan shows at once.
   const drawn = useDeferredValue(read.data);
   const plan = drawn?.id === read.data?.id ? drawn : read.data;
-  const [starting, saving] = [useWrite('createShiftPlan'), useWrite('saveShiftDays')];
+  const starting = useWrite('createShiftPlan');
+  // The answer brings the plan up to date, and a review is read again on the way back to it.
+  const saving = useWrite('saveShiftDays', { except: ['getShiftPlan', 'reviewShiftPlan'] });
   const clock = useFacilityTime();
   const wall = useMemo(() => wallClockFrom(clock), [clock]);
   const [edits, setEdits] = useState(noEdits);
@@ -69,11 +75,21 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
     setEdits((all) => new Map([...all, ...changed.map((line) => [line.id, line.edits] as const)]));
   }
 
-  async function save(id: string): Promise<void> {
+  async function copyWeek(whose: Line[], week: string[]): Promise<void> {
+    await nextTask();
+    const changed = withWeekCopied(whose, week, wall);
+    if (changed.length) change(changed);
+    else setOutcome('nothingCopied');
+  }
+
+  async function save(held: ShiftPlan, week: string[]): Promise<void> {
     for (const { lines: sent, days } of savesOf(lines)) {
-      const { data } = await saving.send({ id, days });
+      const answerDates = rangeOf(days.map(({ date }) => date).concat(week));
+      const { data } = await saving.send({ id: held.id, days, answerDates });
       if (!data) return;
-      read.show(data);
+      await nextTask();
+      held = withAnswer(held, data, answerDates);
+      read.show(held);
       startTransition(() => change(sent.map((line) => ({ ...line, edits: undefined }))));
     }
     startTransition(() => setOutcome('saved'));
@@ -87,16 +103,12 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
     busy: starting.busy || saving.busy,
     refusal: (saving.error ?? starting.error)?.message,
     start: () => void starting.send(address),
-    save: () => void (plan && save(plan.id)),
+    save: (week) => void (plan && save(plan, week)),
     setDay(line, date, typed) {
       change([withCell(line, date, typed)]);
       if (typed?.kind === 'shift') setUsedTimes([...new Set([plannedText(typed), ...usedTimes])]);
     },
-    copyWeek(whose, week) {
-      const changed = withWeekCopied(whose, week, wall);
-      if (changed.length) change(changed);
-      else setOutcome('nothingCopied');
-    },
+    copyWeek: (whose, week) => void copyWeek(whose, week),
     discard() {
       clearMessages();
       setEdits(noEdits);

@@ -114,7 +114,7 @@ export function useStoredSlip(opened: Slip | undefined): StoredSlip {
     underWay.current = true;
     setBusy(action);
     await work();
-    dispatch(refreshAfterWrite());
+    dispatch(refreshAfterWrite('stock'));
     underWay.current = false;
     setBusy(undefined);
   }
