@@ -2,35 +2,42 @@ import type { PlanHead } from '@sitehand/core';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, choicesOf, Grid, Select, StatusBadge } from '../../components';
+import { Callout, choicesOf, Column, Row, Select, StatusBadge } from '../../components';
 import { useCramped, useFacilityTime, useLargeText, useMe } from '../../hooks';
 import { calendarDay } from '../../utils/facility-time';
 import type { PlanChoice } from './usePlanChoice';
 
 export function PlanChooser({ unit, month, months, planOf, choose }: PlanChoice): ReactElement {
   const { t } = useTranslation('shifts');
-  const monthFormat = useCramped() ? 'MMM YYYY' : 'MMMM YYYY';
+  const [cramped, stacked] = [useCramped(), useLargeText()];
+  const monthFormat = cramped ? 'MMM YYYY' : 'MMMM YYYY';
+  const Line = stacked ? Column : Row;
   return (
-    <Grid columns={useLargeText() ? 1 : 2}>
-      <Select
-        variant="pill"
-        label={t('unit')}
-        choices={choicesOf(useMe().managedUnits)}
-        value={unit.id}
-        onChange={(unitId) => unitId !== unit.id && choose({ unitId, month })}
-      />
-      <Select
-        variant="pill"
-        label={t('month')}
-        choices={months.map((value) => ({
-          value,
-          label: calendarDay(value).format(monthFormat),
-          detail: t(`status.${planOf(value)?.status ?? 'none'}`),
-        }))}
-        value={month}
-        onChange={(other) => other !== month && choose({ unitId: unit.id, month: other })}
-      />
-    </Grid>
+    <Line gap="sm">
+      <Column grow={!stacked}>
+        <Select
+          variant="pill"
+          label={t('unit')}
+          choices={choicesOf(useMe().managedUnits)}
+          value={unit.id}
+          onChange={(unitId) => unitId !== unit.id && choose({ unitId, month })}
+        />
+      </Column>
+      {/* On a narrow phone the month takes only what it needs, to leave room for the unit's name. */}
+      <Column grow={!cramped && !stacked}>
+        <Select
+          variant="pill"
+          label={t('month')}
+          choices={months.map((value) => ({
+            value,
+            label: calendarDay(value).format(monthFormat),
+            detail: t(`status.${planOf(value)?.status ?? 'none'}`),
+          }))}
+          value={month}
+          onChange={(other) => other !== month && choose({ unitId: unit.id, month: other })}
+        />
+      </Column>
+    </Line>
   );
 }
 
