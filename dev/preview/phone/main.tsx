@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { InteractionManager } from 'react-native';
 import { App } from '../../../app/App';
 import { demoFacility } from '../../demo/people.ts';
 import { createHandset, type Conditions, type Handset } from '../stand-ins/conditions';
@@ -19,6 +20,9 @@ declare global {
     phone?: PhoneControls;
   }
 }
+
+// Lists draw further rows on a timer, as on a phone. The browser's idle time can be seconds away.
+InteractionManager.setDeadline(16);
 
 const memory = memoryOf(new URLSearchParams(location.search).get('name') ?? 'first');
 const remembered = JSON.parse(memory.get('conditions') ?? '{}') as Partial<Conditions>;
