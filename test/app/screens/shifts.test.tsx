@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { newId } from '../../fake-api/directory';
 import { cell } from '../../support/shifts';
@@ -101,6 +101,32 @@ test("a save brings in a colleague's cells of its week, keeps the other weeks, a
   await press('Save');
   await pass(10_000);
   expect(fake.inputsOf('getShiftPlan').length).toBeGreaterThan(1);
+}, 60_000);
+
+test('cells that a copy fills in just after Save was tapped stay unsaved, and are not lost', async () => {
+  const { fake, start } = managersPhone();
+  fake.shifts.start('2027-01');
+  fake.shifts.type([
+    cell(worker, '2027-01-06', '08:00-16:00'),
+    cell(worker, '2027-01-12', '08:00-16:00'),
+  ]);
+  await start();
+  await press('Plan shifts');
+  await press(/^Bo Lind, Tuesday 12 January/);
+  await press('Clear this day');
+  await press('Copy previous week');
+  fake.delayMs = 50;
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Everyone' }));
+  await press('Save');
+  shows('1 change not saved yet');
+  await press('Save');
+
+  shows('All changes saved');
+  expect(fake.inputsOf('saveShiftDays').map(({ days }) => days)).toEqual([
+    [cell(worker, '2027-01-12', null)],
+    [cell(worker, '2027-01-13', '08:00-16:00')],
+  ]);
 }, 60_000);
 
 test('unsaved cells outlast the midnight that ends the month', async () => {

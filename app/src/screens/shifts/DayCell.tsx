@@ -26,7 +26,7 @@ interface DayCellProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A day in a grid. Over a hundred redraw at once, which a plain Pressable does a little faster. */
+/** A day in a grid. It dims when pressed, being too small for a Tappable's shrinking to show. */
 export function DayCell({ look, style, ...pressable }: DayCellProps): ReactElement {
   const [fills, borders] = [useFills(), useBorders()];
   const { fill, border = fill } = look;

@@ -132,6 +132,16 @@ export function savesOf(lines: Line[]): { lines: Line[]; days: DayEdit[] }[] {
   return saves;
 }
 
+/** The screen may lag behind the edits, so a save can leave out cells that were just changed. */
+export function withoutSent(all: Edits, sent: Line[]): Edits {
+  const left = new Map(all);
+  for (const { id, edits } of sent) {
+    const unsent = [...(all.get(id) ?? [])].filter(([date, typed]) => edits?.get(date) !== typed);
+    left.set(id, unsent.length > 0 ? new Map(unsent) : undefined);
+  }
+  return left;
+}
+
 /** From the first to the last of these dates. */
 export function rangeOf(dates: string[]): DateRange {
   const inOrder = [...new Set(dates)].sort();

@@ -13,6 +13,7 @@ import {
   withAnswer,
   withCell,
   withEdits,
+  withoutSent,
   withWeekCopied,
   type Edits,
   type Line,
@@ -83,6 +84,7 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
   }
 
   async function save(held: ShiftPlan, week: string[]): Promise<void> {
+    setOutcome(undefined);
     for (const { lines: sent, days } of savesOf(lines)) {
       const answerDates = rangeOf(days.map(({ date }) => date).concat(week));
       const { data } = await saving.send({ id: held.id, days, answerDates });
@@ -90,16 +92,17 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
       await nextTask();
       held = withAnswer(held, data, answerDates);
       read.show(held);
-      startTransition(() => change(sent.map((line) => ({ ...line, edits: undefined }))));
+      startTransition(() => setEdits((all) => withoutSent(all, sent)));
     }
     startTransition(() => setOutcome('saved'));
   }
 
+  const unsaved = lines.reduce((count, line) => count + (line.edits?.size ?? 0), 0);
   return {
-    ...{ plan, lines, wall, outcome },
+    ...{ plan, lines, wall, unsaved },
+    outcome: outcome === 'saved' && unsaved > 0 ? undefined : outcome,
     read: planOf(month) ? read : plans,
     recentTimes: [...new Set([...usedTimes, ...usualTimes])].slice(0, maxRecentTimes),
-    unsaved: lines.reduce((count, line) => count + (line.edits?.size ?? 0), 0),
     busy: starting.busy || saving.busy,
     refusal: (saving.error ?? starting.error)?.message,
     start: () => void starting.send(address),
