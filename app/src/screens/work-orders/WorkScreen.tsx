@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -21,13 +21,26 @@ import { OrderCard } from './OrderCard';
 import { OrderFilters } from './OrderFilters';
 import { noFilter, useOrderList } from './useOrderList';
 
+/** Apart, so that a search does not redraw it. */
+const WorkHeader = memo(function WorkHeader({ onNew }: { onNew?: () => void }): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const roomy = useWindowDimensions().width >= 360;
+  return (
+    <PageHeader tab title={t('list.title')}>
+      {onNew && (
+        <Button small label={t('list.new')} glyph={roomy ? Plus : undefined} onPress={onNew} />
+      )}
+      <Bell />
+    </PageHeader>
+  );
+});
+
 export function WorkScreen(): ReactElement {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
-  const roomy = useWindowDimensions().width >= 360;
   const manages = useManagesAnyUnit();
   const { filter, changeFilter, orders, read } = useOrderList();
-  const openForm = (): void => navigation.navigate('NewOrder');
+  const openForm = useCallback(() => navigation.navigate('NewOrder'), [navigation]);
 
   const couldWiden = filter.status === 'active' && !!filter.query.trim();
   const widen = { label: t('list.searchClosed'), onPress: () => changeFilter({ status: 'any' }) };
@@ -58,12 +71,7 @@ export function WorkScreen(): ReactElement {
 
   return (
     <Page>
-      <PageHeader tab title={t('list.title')}>
-        {manages && (
-          <Button small label={t('list.new')} glyph={roomy ? Plus : undefined} onPress={openForm} />
-        )}
-        <Bell />
-      </PageHeader>
+      <WorkHeader onNew={manages ? openForm : undefined} />
       <PageList
         read={read}
         items={orders}
