@@ -28,7 +28,7 @@ interface ShiftSheetProps extends ShiftFormOptions {
 export function ShiftSheet({ week, onClose, ...options }: ShiftSheetProps): ReactElement {
   const { t } = useTranslation('shifts');
   const { line, date, wall, recentTimes, onSet } = options;
-  const { form, preview, overlap, canClear, fillTimes } = useShiftForm(options);
+  const { form, preview, overlap, canClear, fillTimes, submit } = useShiftForm(options);
   const day = dayOn(line, date, wall);
   const isShift = form.values.kind === 'shift';
   const { start, end } = preview?.typed ?? {};
@@ -87,11 +87,7 @@ export function ShiftSheet({ week, onClose, ...options }: ShiftSheetProps): Reac
         <DetailRow label={t(isShift ? 'edit.weekWith' : 'edit.week')} value={hoursOn(week)} />
       </RowCard>
       <Column>
-        <Button
-          label={t(`edit.set.${form.values.kind}`)}
-          disabled={!!overlap}
-          onPress={() => (preview ? onSet(preview.typed) : form.submit())}
-        />
+        <Button label={t(`edit.set.${form.values.kind}`)} disabled={!!overlap} onPress={submit} />
         {canClear && (
           <TextButton label={t('edit.clear')} color="soft" onPress={() => onSet(null)} />
         )}

@@ -33,6 +33,7 @@ interface ShiftForm {
   overlap: string | undefined;
   canClear: boolean;
   fillTimes: (times: string) => void;
+  submit: () => void;
 }
 
 function fieldsOf(times = ''): { start: string; end: string } {
@@ -55,6 +56,9 @@ export function useShiftForm({
     const ruling = mayTypeDay({ date, typed }, entryOn, wall);
     return ruling.ok ? undefined : ruling.message;
   }
+  function set(typed: TypedDay): void {
+    if (!overlapOf(typed)) onSet(typed);
+  }
 
   const before = entryOn(date).typed;
   const { start, end } = fieldsOf(recentTimes[0]);
@@ -65,7 +69,7 @@ export function useShiftForm({
       start: before?.start ?? start,
       end: before?.end ?? end,
     },
-    onSubmit: (clean) => Promise.resolve(overlapOf(clean) ?? onSet(clean)),
+    onSubmit: (clean) => Promise.resolve(set(clean)),
   });
 
   const typed = schema.safeParse(form.values).data;
@@ -75,5 +79,7 @@ export function useShiftForm({
     overlap: typed && overlapOf(typed),
     canClear: !!before || dayOn(line, date, wall)?.source === 'attendance',
     fillTimes: (times) => void form.setValues({ kind: 'shift', ...fieldsOf(times) }),
+    // Formik redraws the sheet at each stage of a submit, so it is asked only to show the errors.
+    submit: () => (typed ? set(typed) : form.submit()),
   };
 }
