@@ -4,6 +4,7 @@ import { useOnScreen, useRead, useStoreDispatch } from '../../hooks';
 import { callApi } from '../../redux/call-api';
 import { refreshAfterWrite } from '../../redux/reads';
 import type { Thunk } from '../../redux/store';
+import { wait } from '../../utils/wait';
 import { useServices } from '../../services';
 
 const pollMs = 1000;
@@ -15,7 +16,7 @@ const refreshOnceEnded =
     while (getState().session.status === 'active') {
       const { data } = await dispatch(callApi('getSignature', { txn }));
       if (data?.result !== 'pending') return void dispatch(refreshAfterWrite('approvals'));
-      await new Promise<void>((resolve) => setTimeout(resolve, 2 * pollMs));
+      await wait(2 * pollMs);
     }
   };
 

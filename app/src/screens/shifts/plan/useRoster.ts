@@ -1,7 +1,7 @@
 import type { ShiftPlan, TypedDay, WallClock } from '@sitehand/core';
 import { startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { useFacilityTime, useRead, useWrite, type Read } from '../../../hooks';
-import { nextTask } from '../../../utils/next-task';
+import { wait } from '../../../utils/wait';
 import { plannedText } from '../day-text';
 import { wholeMonth, type PlanChoice } from '../usePlanChoice';
 import { wallClockFrom } from '../wall-clock';
@@ -77,7 +77,7 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
   }
 
   async function copyWeek(whose: Line[], week: string[]): Promise<void> {
-    await nextTask();
+    await wait(0);
     const changed = withWeekCopied(whose, week, wall);
     if (changed.length) change(changed);
     else setOutcome('nothingCopied');
@@ -89,7 +89,7 @@ export function useRoster({ unit, month, plans, planOf }: PlanChoice): Roster {
       const answerDates = rangeOf(days.map(({ date }) => date).concat(week));
       const { data } = await saving.send({ id: held.id, days, answerDates });
       if (!data) return;
-      await nextTask();
+      await wait(0);
       held = withAnswer(held, data, answerDates);
       read.show(held);
       startTransition(() => setEdits((all) => withoutSent(all, sent)));
